@@ -1,0 +1,21 @@
+import express from 'express';
+import * as z from 'zod';
+
+import { ApiError } from './apiError';
+
+/** Room for the longest valid chat, even with every character written as an escape. */
+export const jsonBodies = express.json({ limit: '1mb' });
+
+/** Refuses bad input with a 400 that names the first field at fault. */
+export function parseInput<Input>(schema: z.core.$ZodType<Input>, input: unknown): Input {
+  if (input === undefined) {
+    throw new ApiError('invalid_request', { message: 'The body must be application/json.' });
+  }
+  const result = z.safeParse(schema, input);
+  if (result.success) return result.data;
+
+  const [issue] = result.error.issues;
+  throw new ApiError('invalid_request', {
+    message: issue && `${issue.path.join('.') || 'body'}: ${issue.message}`,
+  });
+}
