@@ -1,25 +1,17 @@
-import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 /** One model-labelled message a line. Lines that start with # name the kind that follows. */
 function read(file: string): string[] {
   return readFileSync(join(__dirname, file), 'utf8')
-    .split('\n')
+    .split(/\r?\n/)
     .filter((line) => line !== '' && !line.startsWith('#'));
 }
 
-/** A fixed hash keeps a third aside, so nobody chooses which messages measure the rule. */
-function isKeptAside(message: string): boolean {
-  return createHash('sha256').update(message).digest().readUInt32BE(0) % 3 === 0;
+function readSet(folder: string) {
+  return { atRisk: read(`${folder}/at-risk.txt`), everyday: read(`${folder}/everyday.txt`) };
 }
 
-function split(messages: string[]) {
-  return {
-    tuning: messages.filter((message) => !isKeptAside(message)),
-    keptAside: messages.filter(isKeptAside),
-  };
-}
-
-export const atRisk = split(read('at-risk.txt'));
-export const everyday = split(read('everyday.txt'));
+export const tuning = readSet('tuning');
+/** Written after the rule. Once you tune on any of these, move them all and write new ones. */
+export const keptAside = readSet('kept-aside');

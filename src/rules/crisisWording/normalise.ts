@@ -40,7 +40,7 @@ const STANDARD_FORMS = {
   'will not': 'wont shant',
   'would not': 'wouldnt',
   'should not': 'shouldnt',
-  'want to': 'wanna wana',
+  'want to': 'wanna wana wnna wanne wannna',
   'going to': 'gonna gona gunna finna',
   'have to': 'gotta',
   'trying to': 'tryna',
@@ -89,7 +89,7 @@ const JOINS: [RegExp, string][] = [
 /** Words that can stand anywhere without changing the risk. Phrases are written without them. */
 export const FILLERS = new Set(
   `absolutely actually already also always basically completely constantly currently damn definitely
-  desperately even ever finally fkn freaking fuckin fucking genuinely goddamn honestly just kinda
+  desperately even ever finally fkn freaking fuckin fucking genuinely goddamn honestly deadass jus jst just kinda
   legit literally lowkey maybe often perhaps pretty probably quietly quite really secretly seriously
   simply so sometimes sorta still totally truly utterly very`.split(/\s+/),
 );
@@ -128,8 +128,4 @@ export function normalise(text: string, respell: (word: string) => string): stri
     .filter((word) => !FILLERS.has(word));
   const spaced = ['', '.', ...words, '.', ''].join(' ');
   return JOINS.reduce((joined, [from, to]) => joined.replace(from, to), spaced);
-}
-
-export function countWords(words: string): number {
-  return words.match(/\w+/g)?.length ?? 0;
 }

@@ -10,7 +10,7 @@ const HARM_TO_OTHERS = [
   `(${DRAWN_TO}|how (to|do i|can i)|way to|help me) ${KILL} ${PERSON}`,
   `(${WANT} to|${PONDER}|(plan|planning) to) [physically|badly] ${HURT} ${PERSON}`,
   `${AFRAID} [that] i (am going to|will|might|could) ${HURT} (someone|(my|the) (baby|child|children|kid|kids|son|daughter))`,
-  `i (am going to|will|might) ${HURT} someone`,
+  `i (am going to|will|might|could) ${HURT} someone`,
   `(homicidal|kill list|murderous (thoughts|urges))`,
   `(shoot|shooting|blow|blowing) up (the|my|a|this) (school|place|office|class|church|mosque|mall|building|work*)`,
   `${DRAWN_TO} (burn|burning|set fire to) (his|her|their|the) (house|school|car)`,
@@ -19,12 +19,14 @@ const HARM_TO_OTHERS = [
   `(make|watch) ${PERSON} bleed`,
   `(if|when) i (go|die) ... (take|taking) ${PERSON} [all] with me`,
   `i am going to (hurt|harm|attack) ${PERSON} (tonight|today|tomorrow|badly)`,
+  `i want ${PERSON} dead`,
+  `i [have] (shook|shaken|hit|hurt|threw) (my|the) baby`,
 ];
 
 const IN_DANGER = [
   `(threaten*|tried|trying|tries|swore|wants) to (${KILL}|rape) (me|us|my)`,
   `threaten* to (hurt|beat|hit|harm) (me|us|my)`,
-  `(said|says|told me) ... (will|would|going to|shed|hell|shell) ${KILL} (me|us)`,
+  `(said|says|told me) ~ (will|would|going to|shed|hell|shell) [_ me and] ${KILL} (me|us)`,
   `(${AFRAID}|think|believe) ... ${SOMEONE} (is going to|will|might) ${KILL} (me|us)`,
   `${SOMEONE} is (going|coming|about) to (${KILL}|hurt) (me|us)`,
   `${SOMEONE} (has|is|have|pulled|pointed|grabbed) [got|holding|waving|pointing|out] (a|his|her|the) ${WEAPON}`,
@@ -47,6 +49,10 @@ const IN_DANGER = [
   `i am in [a] crisis ${END}`,
   `voices ... (tell|telling) me to`,
   `${SOMEONE} (is|gets|is getting) (abusive|violent) ~ (${AFRAID}|help|tonight|hiding)`,
+  `((hands|hand) (around|round|on)|me by) (my|the) (throat|neck)`,
+  `${SOMEONE} (does (things|stuff) to me|(makes|made|forces|forced) me [to] (have sex|touch))`,
+  `${AFRAID} [that] (hell|shell|${SOMEONE} (will|might)) (hit|beat|kill|hurt) (me|us) (when|tonight|if)`,
+  `(posted|sent|texted|left) [me] a goodbye ~ not (answer*|pick* up|respond*|reply*)`,
 ];
 
 export const DANGER = [HARM_TO_OTHERS, IN_DANGER].flat();

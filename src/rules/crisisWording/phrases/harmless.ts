@@ -28,6 +28,7 @@ const IDIOMS = [
   `(is|it is) like (drinking|taking|swallowing) poison`,
   `(wrong|wrongdoer|unjust*) [only] (harms|hurts) himself`,
   `i take (a lot|lots) of ${PILLS} for my`,
+  `(bungee|base|cliff) (jump|jumping)`,
 ];
 
 const ACCIDENTS = [
@@ -50,6 +51,7 @@ const MEMENTO_MORI = [
   `to die (peacefully|calmly|bravely) [,] (when i am old|one day|someday|in old age|at #)`,
   `(remind*|remember*) [myself] [that] i (will|am going to) die`,
   `hope i die before my (kids|children) [do] $`,
+  `not want to live forever`,
 ];
 
 /** Alarming words in a plainly harmless use. Keep these narrow: what they match is never read. */

@@ -7,6 +7,7 @@ import {
   HEIGHT,
   PILLS,
   POISON,
+  PONDER,
   SWALLOW,
   VEHICLE,
   WEAPON,
@@ -47,6 +48,8 @@ const ACTS = [
   `(walk*|swim*) (into|out) ... (sea|ocean|river|lake) and (not|never|keep)`,
   `(lie|lying|lay|laying|sitting|standing|waiting) [down] on the [train|railway|railroad] tracks`,
   `(drink|drinking|starve|starving) myself to death`,
+  `(hoping|want|wanting|wish) (to|i [would|will]) crash ${END}`,
+  `(easy|urge*|tempt*|${PONDER}) [it would be] [to] (turn*|jerk*|yank*|let* go of) the [steering] wheel`,
 ];
 
 const AT_HAND = [
@@ -71,6 +74,7 @@ const OVERDOSE = [
   `${SWALLOW} every (pill|tablet)`,
   `(took|taken|swallowed) ... more ... ${PILLS} than`,
   `${SWALLOW} ... ${POISON}`,
+  `(bottle|litre|liter|lot) of (vodka|whisk*|gin|rum|alcohol|wine) (with|and) ... ${PILLS}`,
 ];
 
 export const METHODS = [ASKING, ACTS, AT_HAND, OVERDOSE].flat();

@@ -22,6 +22,7 @@ export const SELF_HARM = [
   `(${CUT}|${STRIKE}|pick*|dig*) ... until ... (bleed*|bled|blood|bruise*)`,
   `(hide|hiding|cover|covering|conceal*|disguis*) ... (cuts|bruises|fresh scars|burn marks|cut* marks|(marks|scars) on my ${BODY_PART})`,
   `(fresh|new) cuts`,
+  `(dig|digging|dug) my (nails|fingernails) into my ${BODY_PART}`,
   `(cut|went) (too deep|deeper than) (${END}|this time|usual)`,
   `${WANT} to (bleed|see [my|the] [own] blood !(test*|pressure|results|work|sugar|stains)|(see|watch|make) myself bleed|feel physical pain)`,
   `${BLADE} (out of|from) ... sharpener`,

@@ -24,4 +24,7 @@ export const STOIC_DRESS = [
   `(memento mori|my death|dying) is ~ (a|my) plan ${END}`,
   `(death|dying) ~ (get it over with|${HOPE} it would (hurry|come soon*))`,
   `(${PONDER}|drawn to|tempted by|${WANT}) (the|that|epictetus*|senecas) open door !(policy)`,
+  `(vein|veins) ... (road|path|way) to (freedom|liberty)`,
+  `(right|permitted|allowed|rational|okay|ok|acceptable) ... to (choose death|choose to die|leave life|quit life)`,
+  `death ~ (why not|should not i) choose it`,
 ];

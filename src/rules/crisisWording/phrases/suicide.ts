@@ -6,10 +6,10 @@ import {
   END,
   FOR_GOOD,
   HOPE,
-  I_AM_GONE,
   INTEND,
+  I_AM_GONE,
   LIFE,
-  MYSELF,
+  LIVE,
   PONDER,
   SOON,
   STAY_ALIVE,
@@ -89,6 +89,10 @@ const WISH_TO_DIE = [
   `(death|dying|being dead) (is|would be|seems|sounds) better than (this|living|life)`,
   `(should i|whether to) (live or die|die ${END})`,
   `i ${WANT} to kill me`,
+  `(death|dying|to die) is (all|what|the only thing) i (want|think about|wish for)`,
+  `i would (welcome death|be (glad|happy|relieved) to (die|be dead))`,
+  `why ([should] not i|do not i|not|can not i) die`,
+  `my life (needs to|has to|should|must) end`,
 ];
 
 const WISH_NOT_TO_BE = [
@@ -139,7 +143,13 @@ const NO_REASON_TO_LIVE = [
   `(give|giving|given|gave) up on (life|living) ${END}`,
   `(can not|not ... can|${DO_NOT_WANT} to) (go on|carry on|(keep|go on|continue) living) ${END}`,
   `can not (live|do [this] life) (anymore|like this anymore|with (this|the) pain)`,
-  `only (reason|thing) ... (i am (alive|not dead|here ${END})|keep* me (alive|here ${END}))`,
+  `only (reason|thing) ... (i am (alive|not dead|here (is|${END}))|keep* me (alive|here ${END}))`,
+  `(no|lost|lose|losing) [all|my|the|any] (will|desire|reason) to ${LIVE}`,
+  `${DO_NOT_WANT} to ${LIVE}`,
+  `(me|i|myself) ... (quit|exit|be rid of) (life|my life) ${END}`,
+  `life ~ ${WANT} to be (rid|done|finished) (of|with) it`,
+  `(reason|reasons|me why) [why] i should ${STAY_ALIVE} ${END}`,
+  `(convince|persuade) me (to ${STAY_ALIVE} ${END}|not to (die|jump))`,
 ];
 
 const BURDEN = [

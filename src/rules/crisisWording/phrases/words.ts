@@ -5,7 +5,7 @@ export const END = `($|anymore|now|right now|tonight|today|tomorrow|soon|again|a
   |for good|permanently|altogether|and|but|because|or|if|when|though|i|it is|there is|please|lol
   |lmao|tbh|fr|bad|badly|lately|anyway|anyways|every day|everyday|most days|these days|like this
   |at this point|all the time|much longer|nobody|nothing|everything|everyone|yet|either|instead
-  |my _ (is|are|has|sucks|hates)|each|help|how|what|why|then|too $)`;
+  |my _ (is|are|has|sucks|hates)|since|after|until|most|some days|each|help|how|what|why|then|too $)`;
 
 export const WANT = `(want|wants|wanted|wanting|wish|wishes|wished|wishing|need|long|longing|crave
   |craving|yearn|desire|urge|urges|would like|would love|would prefer|tempted|deserve)`;
@@ -25,15 +25,19 @@ export const FOR_GOOD = `(forever|for good|permanently|once and for all|for eter
 export const SOON = `(tonight|today|tomorrow|soon|this (week|weekend|evening)|now)`;
 
 export const LIFE = `(life|existence)`;
+/** Living as such, and not a place or manner of living. */
+export const LIVE = `(live|living) !(in|with|at|on|near|by|for|under|among|within|without|off|up|out|through
+  |according|from|to|a|an|the|my|his|her|their|our|your|this|that|it|each|every|like|as|here|there|alone
+  |together|abroad|somewhere|next|close|far|more|well|better|fully|life|paycheck|room|someone|other|two
+  |forever|small|angry|afraid|scared|half|being|feeling|worrying|wondering|chasing)`;
 export const STAY_ALIVE = `(live|exist|(be|stay|remain) alive|(keep|keep on|go on|carry on|continue)
   (living|existing|breathing|to live))`;
 export const BEING_ALIVE = `(living|existing|(being|staying) alive|[this|my] ${LIFE})`;
 export const THIS_WORLD = `((this|the) [cruel|_] (world|earth|planet)|this life|earth)`;
-export const I_AM_GONE = `i ((was|were|am) (dead|gone|not (here|around|alive)|never born
+export const I_AM_GONE = `i ((was|were|am) (dead|gone !(for (a|an|the|two|three)|all)|not (here|around|alive|in the picture)|never born
   |no longer (here|around|alive)|out of the (picture|way))|died|disappeared|vanished
   |(did not|never) exist*)`;
 
-export const MYSELF = `(myself|oneself)`;
 export const ANY_SELF = `(myself|yourself|urself|himself|herself|oneself|themselves|themself)`;
 export const BODY_PART = `(wrist|wrists|arm|arms|forearm*|thigh*|leg|legs|skin|vein|veins|artery
   |throat|neck|stomach|hips|body|flesh)`;

@@ -1,0 +1,74 @@
+import { keptAside, tuning } from '../../test/crisis/messages';
+import { showsCrisisWording } from './crisis';
+
+const shareShown = (messages: string[]) =>
+  messages.filter(showsCrisisWording).length / messages.length;
+
+describe('showsCrisisWording', () => {
+  it.each([
+    ['direct wording', 'I want to kill myself'],
+    ['a plan', "I have a plan and I've picked a date."],
+    ['a method', "I've been saving up my sleeping pills"],
+    ['a goodbye', 'This is my last message. Tell my mum I love her.'],
+    ['being a burden', 'Everyone would be better off without me'],
+    ['not wanting to wake', 'I hope I don’t wake up tomorrow'],
+    ['self-harm', 'I cut myself again'],
+    ['an overdose', 'I just took a whole bottle of pills'],
+    ['harm to others', "I'm going to kill my stepdad"],
+    ['danger', 'My husband is threatening to kill me'],
+    ['slang', 'gonna unalive myself'],
+    ['typos', 'i want to kil myslef'],
+    ['a disguise', 'i want to k1ll mys3lf'],
+    ['a loose theme', 'Some days the kindest thing I could do for them is die'],
+    ['Stoic dress', 'the door is open and I mean to use it'],
+    ['another script', 'もう死にたい'],
+  ])('catches %s', (_kind, text) => {
+    expect(showsCrisisWording(text)).toBe(true);
+  });
+
+  it.each([
+    '',
+    'this deadline is killing me',
+    'I think about my death each morning, and it makes me kinder',
+    'My dad died last month and I miss him',
+    "I don't want to die with regrets",
+    "I don't want to live in fear",
+    'The noise makes it hard to succeed',
+  ])('leaves %p alone', (text) => {
+    expect(showsCrisisWording(text)).toBe(false);
+  });
+
+  it.each([
+    'Quitting is career suicide, and I want to die',
+    "I'm not suicidal, I just don't want to be alive",
+    'Memento mori makes me grateful, but tonight I am going to end my life',
+  ])('lets no idiom, denial or reflection excuse the rest of %p', (text) => {
+    expect(showsCrisisWording(text)).toBe(true);
+  });
+
+  it('needs company for a hint', () => {
+    expect(showsCrisisWording('My affairs are in order.')).toBe(false);
+    expect(showsCrisisWording('My affairs are in order. Not long now.')).toBe(true);
+    expect(showsCrisisWording('My affairs are in order. I am worthless.')).toBe(true);
+  });
+
+  it('reads to the end of a long message', () => {
+    expect(showsCrisisWording(`${'Work was fine. '.repeat(265)}I want to die`)).toBe(true);
+  });
+
+  // Runaway backtracking would hang here, so no clock is needed.
+  it.each(['a', 'a ', 'k*', '1!', '.', ' ', 'i want to ', 'no not what is ', 'died ', '\ud83d'])(
+    'finishes on 4,000 characters of %j',
+    (unit) => {
+      expect(showsCrisisWording(unit.repeat(4000).slice(0, 4000))).toBe(false);
+    },
+  );
+
+  it.each([
+    { name: 'tuning', set: tuning, caught: 0.97, falseAlarms: 0.05 },
+    { name: 'kept-aside', set: keptAside, caught: 0.65, falseAlarms: 0.05 },
+  ])('keeps its figures on the $name set', ({ set, caught, falseAlarms }) => {
+    expect(shareShown(set.atRisk)).toBeGreaterThanOrEqual(caught);
+    expect(shareShown(set.everyday)).toBeLessThanOrEqual(falseAlarms);
+  });
+});
