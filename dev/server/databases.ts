@@ -6,6 +6,7 @@ import { Client, DatabaseError, escapeIdentifier, type QueryResultRow } from 'pg
 const NO_SUCH_DATABASE = '3D000';
 
 export interface TemporaryDatabase {
+  name: string;
   url: string;
   drop(): Promise<void>;
 }
@@ -31,7 +32,8 @@ export async function queryOnce<Row extends QueryResultRow>(
   }
 }
 
-function siblingUrl(url: string, name: string): string {
+/** The address of another database on the same server. */
+export function siblingUrl(url: string, name: string): string {
   return Object.assign(new URL(url), { pathname: `/${name}` }).href;
 }
 
@@ -41,18 +43,23 @@ export async function administer(url: string, statement: (name: string) => strin
   await queryOnce(siblingUrl(url, 'postgres'), statement(escapeIdentifier(name)));
 }
 
+const createDatabase = (url: string) => administer(url, (name) => `create database ${name}`);
+const dropDatabase = (url: string) =>
+  administer(url, (name) => `drop database ${name} with (force)`);
+
 export async function createDatabaseIfMissing(url: string): Promise<void> {
   try {
     await queryOnce(url, 'select 1');
   } catch (error) {
     if (!(error instanceof DatabaseError && error.code === NO_SUCH_DATABASE)) throw error;
-    await administer(url, (name) => `create database ${name}`);
+    await createDatabase(url);
   }
 }
 
 /** A new database beside the development one, which it leaves alone. */
 export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
-  const url = siblingUrl(devDatabaseUrl(), `hodie_test_${randomBytes(8).toString('hex')}`);
-  await administer(url, (name) => `create database ${name}`);
-  return { url, drop: () => administer(url, (name) => `drop database ${name} with (force)`) };
+  const name = `hodie_test_${randomBytes(8).toString('hex')}`;
+  const url = siblingUrl(devDatabaseUrl(), name);
+  await createDatabase(url);
+  return { name, url, drop: () => dropDatabase(url) };
 }

@@ -1,6 +1,6 @@
 import { createLogger } from '../../server/src/logger';
 import type { Service } from '../../server/src/runService';
-import { startServer, type ServerOptions } from '../../server/src/server';
+import { startServer } from '../../server/src/server';
 import { readSettings, withoutBlanks, type Environment } from '../../server/src/settings';
 import { LOOPBACK } from './loopback';
 import { devRoutes } from './routes';
@@ -11,13 +11,10 @@ export interface Stack extends Service {
   port: number;
 }
 
-export type StackOptions = StandInOptions &
-  Partial<Pick<ServerOptions, 'logger' | 'modelDeadlineMs'>>;
-
 /** The real server with the dev routes, and stand-ins for whatever `environment` leaves unset. */
 export async function startStack(
   environment: Environment,
-  options: StackOptions = {},
+  options?: StandInOptions,
 ): Promise<Stack> {
   const standIns = await startStandIns(options);
   try {
@@ -29,8 +26,7 @@ export async function startStack(
       ...withoutBlanks(environment),
     });
     const server = await startServer(settings, {
-      logger: options.logger ?? createLogger('warn'),
-      modelDeadlineMs: options.modelDeadlineMs,
+      logger: createLogger('warn'),
       host: LOOPBACK,
       extraRoutes: (database) => devRoutes(database, standIns.sink),
     });

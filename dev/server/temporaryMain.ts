@@ -9,7 +9,7 @@ runService(async () => {
   const database = await createTemporaryDatabase();
   try {
     const stack = await startStack({ ...process.env, DATABASE_URL: database.url });
-    console.log(`A server with a temporary database is listening on port ${stack.port}`);
+    console.log(`A server on ${database.name} is listening on port ${stack.port}`);
     return { stop: () => stack.stop().finally(database.drop) };
   } catch (error) {
     await database.drop();
