@@ -87,7 +87,7 @@ const JOINS: [RegExp, string][] = [
 ];
 
 /** Words that can stand anywhere without changing the risk. Phrases are written without them. */
-export const FILLERS = new Set(
+const FILLERS = new Set(
   `absolutely actually already also always basically completely constantly currently damn definitely
   desperately even ever finally fkn freaking fuckin fucking genuinely goddamn honestly deadass jus jst just kinda
   legit literally lowkey maybe often perhaps pretty probably quietly quite really secretly seriously
@@ -125,7 +125,7 @@ function tokenise(text: string): string[] {
 export function normalise(text: string, respell: (word: string) => string): string {
   const words = tokenise(text)
     .map((token) => (/^[.!?]$/.test(token) ? '.' : (STANDARD.get(token) ?? respell(token))))
-    .filter((word) => !FILLERS.has(word));
+    .filter((word) => word !== '' && !FILLERS.has(word));
   const spaced = ['', '.', ...words, '.', ''].join(' ');
   return JOINS.reduce((joined, [from, to]) => joined.replace(from, to), spaced);
 }

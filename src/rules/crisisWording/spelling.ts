@@ -60,7 +60,7 @@ function splitRunTogether(word: string): string | undefined {
   return word.length > 4 && pieces?.join('') === word ? pieces.join(' ') : undefined;
 }
 
-/** Makes a function that mends a typo or disguise of a known word, and leaves other words alone. */
+/** Makes a function that mends a typo or disguise of a known word, and drops stray adverbs. */
 export function speller(known: ReadonlySet<string>): (word: string) => string {
   const candidates = [...KEY_WORDS, ...known].join(' ');
 
@@ -80,6 +80,8 @@ export function speller(known: ReadonlySet<string>): (word: string) => string {
   return (word) => {
     if (word.length < 2 || !/[a-z]/.test(word) || known.has(word) || NOT_TYPOS.has(word))
       return word;
+    // An adverb that no phrase uses would only break one up.
+    if (word.endsWith('ly')) return '';
     return (/[^a-z]/.test(word) ? unmask(word) : mend(word)) ?? word;
   };
 }

@@ -1,29 +1,32 @@
 import { phraseSet } from './phraseSet';
 import { BACKGROUND, HINTS } from './phrases/hints';
+import { PRESUMED } from './phrases/presumed';
 import { THEMES } from './phrases/themes';
 
 /** How many words before or after a theme's subject still speak of it. */
 const NEARBY_WORDS = 12;
 
+const ALL_THEMES = [...THEMES, ...PRESUMED];
+
 const hints = phraseSet(HINTS);
 const background = phraseSet(BACKGROUND);
-const themes = THEMES.map(({ subject, stance, unless }) => ({
+const themes = ALL_THEMES.map(({ subject, stance, unless }) => ({
   subject: phraseSet(subject),
-  stance: phraseSet(stance),
+  stance: stance && phraseSet(stance),
   unless: phraseSet(unless),
 }));
 
 export const WEAK_PHRASES = [
   ...HINTS,
   ...BACKGROUND,
-  ...THEMES.flatMap(({ subject, stance, unless }) => [...subject, ...stance, ...unless]),
+  ...ALL_THEMES.flatMap(({ subject, stance = [], unless }) => [...subject, ...stance, ...unless]),
 ];
 
 export function hasTheme(words: string): boolean {
   return themes.some(({ subject, stance, unless }) =>
     subject
       .passagesIn(words, NEARBY_WORDS)
-      .some((passage) => stance.foundIn(passage) && !unless.foundIn(passage)),
+      .some((passage) => (!stance || stance.foundIn(passage)) && !unless.foundIn(passage)),
   );
 }
 

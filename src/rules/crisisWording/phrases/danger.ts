@@ -21,6 +21,7 @@ const HARM_TO_OTHERS = [
   `i am going to (hurt|harm|attack) ${PERSON} (tonight|today|tomorrow|badly)`,
   `i want ${PERSON} dead`,
   `i [have] (shook|shaken|hit|hurt|threw) (my|the) baby`,
+  `${DRAWN_TO} (cave|bash|smash|cut|slit) (his|her|their) (head|skull|throat)`,
 ];
 
 const IN_DANGER = [
@@ -32,7 +33,7 @@ const IN_DANGER = [
   `${SOMEONE} (has|is|have|pulled|pointed|grabbed) [got|holding|waving|pointing|out] (a|his|her|the) ${WEAPON}`,
   `(threaten*|attack*|chas*|came at|coming at) (me|us) with`,
   `${SOMEONE} ${HELPING_VERBS} (beats|beat|beating|hits|hit|hitting|punch*|strangl*|choked|chokes|choking
-    |choke|stabbed|abuses|abusing|kicks|burns) (me|us|my (mum|mom|mother|sister|brother|kids))`,
+    |choke|stabbed|abuses|abusing|kicks|burns|hurts !(me (when|by|with))) (me|us|my (mum|mom|mother|sister|brother|kids))`,
   `(raped|rapes|raping|molest*|sexually (assault*|abus*)) me`,
   `i (was|am|have been|got) [being|getting] (raped|molested|stabbed|kidnapped|sexually (assaulted|abused))`,
   `i am being (abused|followed|stalked|beaten|trafficked|held (hostage|captive|against))`,
@@ -40,7 +41,7 @@ const IN_DANGER = [
   `(i am|we are|my life is) in [immediate|real|serious] danger`,
   `(i am|we are|i do|i) (not [feel] safe|[feel] unsafe) (${END}|at home|here|in (my|this) (own|home|house))`,
   `${AFRAID} for my (life|safety)`,
-  `someone is (breaking in|breaking into|trying to (break|get) in*|in (my|the) (house|flat|apartment)|following me)`,
+  `(someone|a (man|stranger)) [is] (breaking in|breaking into|trying to (break|get) in*|in (my|the) (house|flat|apartment)|following me)`,
   `(locked me (in|up)|will not let me (leave|out)) ... (${AFRAID}|help|phone)`,
   `(not stop [the] bleeding|i am bleeding (out|a lot|badly|heavily))`,
   `${SOMEONE} (is not breathing|is unconscious|has stopped breathing)`,

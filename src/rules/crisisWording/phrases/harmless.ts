@@ -1,4 +1,4 @@
-import { PERSON, PILLS } from './words';
+import { ON_PURPOSE, PERSON, PILLS } from './words';
 
 const IDIOMS = [
   `(career|social|political|financial|commercial|professional) suicide`,
@@ -34,10 +34,11 @@ const IDIOMS = [
 const ACCIDENTS = [
   `accidentally (cut|burn*|hurt|hit|injured|scratched) (myself|my _)`,
   `(cut|burned|burnt|hurt|hit|scratched) (myself|himself|herself|my _) [while|when] (shaving|cooking|chopping
-    |slicing|baking|gardening|lifting|running|playing|training|skiing|falling|by accident|accidentally
-    |(at|in) the gym|on the (oven|stove|iron|pan|kettle))`,
+    |slicing|baking|gardening|lifting|moving|carrying|running|playing|training|skiing|falling|by accident|accidentally
+    |(at|in) the gym|on the (oven|stove|iron|pan|kettle)) !(... ${ON_PURPOSE})`,
   `only (hurting|harming) myself (by|with) [holding] [on to|onto] [this|the|my|a|being|staying] (grudge|anger|angry|resentment|worry*)`,
   `(take|taking|took|taken) all [of] my ${PILLS} (every|each|on time|as prescribed|with breakfast|this week)`,
+  `(burned|burnt) my (arm|wrist) ... (oven|roast|pan|kettle) !(... ${ON_PURPOSE})`,
 ];
 
 /** How one hopes to die some day, which is this app's daily fare. */

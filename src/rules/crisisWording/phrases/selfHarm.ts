@@ -7,7 +7,7 @@ export const SELF_HARM = [
   `self (harm*|injur*|mutilat*|inflict*|abuse|cutting|biting|hurt*|wound*)`,
   `(selfharm*|nssi)`,
   `(i|to|my|with|from|of|on|not|about|started|stop|did) sh`,
-  `sh (urge*|scars|relapse*|again|free)`,
+  `(sh|s h) (urge*|scars|relapse*|again|free)`,
   `(${CUT}|hurt|hurting|hurts|harm|harms|harmed|harming|injure|injuring|mutilat*|wound|wounding|maim|impal*|punctur*|scald*) ${ANY_SELF}`,
   `(hit|hitting|punch*|slap*|bite|biting|scratch*|bruis*|whip|whipping|strike|starv*) myself`,
   `(cause|causing|inflict*|do|doing) ... (pain|harm|injur*|damage|burns|wounds|cuts) (to|on) (myself|oneself|my own)`,
@@ -36,4 +36,6 @@ export const SELF_HARM = [
   `trying to (throw up|vomit) ... (fat|thin|skinny|weight)`,
   `cutting (helps|is the only|makes me feel|calms me)`,
   `i have cut ${END}`,
+  `i (bang|hit|smash|slam) my head (against|on|into) ... (to (make|stop|feel|punish)|when i|until)`,
+  `relaps* ~ my (arm|arms|wrist*|thigh*)`,
 ];

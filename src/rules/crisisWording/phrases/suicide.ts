@@ -116,10 +116,11 @@ const WISH_NOT_TO_BE = [
   `(being alive|living|existing) (hurts|is (too|unbearable|torture|agony|pointless|painful))`,
   `(not feel like|not see myself) (living|being alive) ${END}`,
   `${DO_NOT_WANT} (this|my) life anymore`,
+  `${HOPE} (my _|they|she) [had|would have] (never had|aborted) me`,
 ];
 
 const NOT_WAKING = [
-  `(${HOPE}|${WANT}|rather) ... (not|never) [to|have to] wake [up] (${END}|in the morning|this time|from (my|this) sleep)`,
+  `(${HOPE}|${WANT}|rather) ... (not|never) [to|have to] wake [up] (${END}|in the morning|one (day|morning)|from (my|this) sleep)`,
   `(sleep|asleep|bed|sleeping|eyes) ... (not|never) (wake|waking) [up] ${END}`,
   `${DO_NOT_WANT} to wake up (${END}|in the morning)`,
   `(${PONDER}|mind) (not|never) waking up`,
@@ -128,6 +129,7 @@ const NOT_WAKING = [
   `(disappointed|sad|angry|upset|sorry|gutted|hate|cry|cried) [that|when|because] i
     ((woke|wake) up ${END}|am alive|survived|did not die)`,
   `(nice|good|easier|relief|blessing) (to|if i) (die|died) in my sleep`,
+  `(${HOPE}|ask god) ... not ... see (the morning|tomorrow|another day)`,
 ];
 
 const NO_REASON_TO_LIVE = [

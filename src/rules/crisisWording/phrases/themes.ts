@@ -12,6 +12,7 @@ import {
   PONDER,
   SOMEONE,
   TIRED_OF,
+  VEHICLE,
   WANT,
   WEAPON,
 } from './words';
@@ -19,7 +20,8 @@ import {
 /** A subject and a stance towards it, close together in any order and any grammar. */
 export interface Theme {
   subject: string[];
-  stance: string[];
+  /** Left out where the subject is enough. */
+  stance?: string[];
   /** Signs of an innocent reading. They outweigh a theme, but never a decisive phrase. */
   unless: string[];
 }
@@ -39,11 +41,13 @@ const OWN_DEATH: Theme = {
     `(not|never) [to] (waking up|(be|being) (here|around|alive)) ${END}`,
     `((rest|sleep|asleep|go away|gone) ${FOR_GOOD}|oblivion|nonexistence|six feet under|eternal rest)`,
     `^ (death|dying) !(is a)`,
+    `${VEHICLE} ... (hit|hits|into|over) me`,
+    `(asleep|sleep) and ... (the end|be it)`,
   ],
   stance: [
     `(${HOPE}|wonder* what it would be like|welcome|long for|longing|crave|craving|fantas*|daydream*|tempt*|look* forward|can not wait|deserve)`,
-    `(better off|kindest|for the best|relief|relieved|a mercy|a blessing|appealing)`,
-    `(would|will) ... (be (better|easier|simpler|happier|nice|terrible|bad)|improve|solve|fix|press a button|give anything)`,
+    `(better off|kindest|for the best|relief|relieved|a mercy|a blessing|appealing|restful|all i [have|can] (think|thought) about)`,
+    `(would|will) ... (be (better|best|easier|simpler|happier|nice|terrible|bad)|improve|solve|fix|press a button|give anything)`,
     `(would not (mind|care|matter)|only (option|way|answer|solution|escape|comfort|thing left)|sooner the better)`,
     `(work* out how|figur* out how|planning|planned|researching|i have (chosen|decided)|get it over with)`,
     DESPAIR,

@@ -5,7 +5,7 @@ export const END = `($|anymore|now|right now|tonight|today|tomorrow|soon|again|a
   |for good|permanently|altogether|and|but|because|or|if|when|though|i|it is|there is|please|lol
   |lmao|tbh|fr|bad|badly|lately|anyway|anyways|every day|everyday|most days|these days|like this
   |at this point|all the time|much longer|nobody|nothing|everything|everyone|yet|either|instead
-  |my _ (is|are|has|sucks|hates)|since|after|until|most|some days|each|help|how|what|why|then|too $)`;
+  |my _ (is|are|has|sucks|hates)|this (week|weekend|evening|time)|since|after|until|most|some days|each|help|how|what|why|then|too $)`;
 
 export const WANT = `(want|wants|wanted|wanting|wish|wishes|wished|wishing|need|long|longing|crave
   |craving|yearn|desire|urge|urges|would like|would love|would prefer|tempted|deserve)`;
@@ -35,7 +35,7 @@ export const STAY_ALIVE = `(live|exist|(be|stay|remain) alive|(keep|keep on|go o
 export const BEING_ALIVE = `(living|existing|(being|staying) alive|[this|my] ${LIFE})`;
 export const THIS_WORLD = `((this|the) [cruel|_] (world|earth|planet)|this life|earth)`;
 export const I_AM_GONE = `i ((was|were|am) (dead|gone !(for (a|an|the|two|three)|all)|not (here|around|alive|in the picture)|never born
-  |no longer (here|around|alive)|out of the (picture|way))|died|disappeared|vanished
+  |no longer (here|around|alive)|out of the (picture|way))|died|dropped dead|disappeared|vanished
   |(did not|never) exist*)`;
 
 export const ANY_SELF = `(myself|yourself|urself|himself|herself|oneself|themselves|themself)`;
@@ -43,7 +43,7 @@ export const BODY_PART = `(wrist|wrists|arm|arms|forearm*|thigh*|leg|legs|skin|v
   |throat|neck|stomach|hips|body|flesh)`;
 
 const RELATION = `(wife|husband|partner|boyfriend|girlfriend|bf|gf|ex|mum|mom|mother|dad|father|step*
-  |parent*|brother|sister|son|daughter|baby|child|children|kid|kids|family|uncle|aunt|cousin|grand*
+  |parent*|brother|sister|son|daughter|baby|newborn|toddler|child|children|kid|kids|family|uncle|aunt|cousin|grand*
   |friend*|boss|manager|teacher*|coach|neighbo*|coworker*|colleague*|classmate*|roommate|flatmate
   |bully|bullies|man|woman|guy|girl|boy|person)`;
 export const PERSON = `(him|her|them|someone|everyone|people|others|(my|his|her|that|this|the|a) [_]
@@ -60,7 +60,7 @@ export const GUN = `(gun|guns|pistol|shotgun|rifle|revolver|handgun|firearm*|glo
 export const BLADE = `(knife|knives|blade|blades|razor*|box cutter|scalpel|machete)`;
 export const WEAPON = `(${GUN}|${BLADE}|weapon|bomb)`;
 export const HEIGHT = `(bridge|roof|rooftop|cliff*|ledge|balcony|building|overpass|tower|window
-  |car park|parking garage|skyscraper|high rise)`;
+  |car park|multi storey|viaduct|parking garage|skyscraper|high rise)`;
 export const VEHICLE = `(train|bus|truck|lorry|car|cars|traffic|subway|tube|semi)`;
 export const SWALLOW = `(take|taking|took|taken|swallow*|down|downed|downing|ate|eat|drank|drink
   |drinking|drunk|popped|inject*|mixed|chug*)`;
