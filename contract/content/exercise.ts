@@ -1,0 +1,15 @@
+import * as z from 'zod/mini';
+import { itemFields, wording } from './item';
+import { passageSchema } from './quote';
+
+export const exerciseSchema = z.object({
+  ...itemFields,
+  title: wording,
+  why: wording,
+  passage: z.nullable(passageSchema),
+  steps: z
+    .array(z.object({ prompt: wording, kind: z.enum(['text', 'list']) }))
+    .check(z.minLength(1)),
+});
+
+export type Exercise = z.infer<typeof exerciseSchema>;

@@ -1,0 +1,6 @@
+import * as z from 'zod/mini';
+import { itemFields, wording } from './item';
+
+export const promptSchema = z.object({ ...itemFields, text: wording, category: wording });
+
+export type Prompt = z.infer<typeof promptSchema>;

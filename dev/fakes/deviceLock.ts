@@ -1,0 +1,4 @@
+// SLOT
+import type { DevSetup } from '../setup';
+
+export const createFakeDeviceLock = (_setup: DevSetup = {}) => ({});

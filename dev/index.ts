@@ -1,0 +1,4 @@
+import { register } from '../src/register';
+import { DevApp } from './DevApp';
+
+register(DevApp);

@@ -1,0 +1,2 @@
+// SLOT
+export const SceneSound = (_props: { playing: boolean }) => null;

@@ -1,0 +1,24 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { routes } from './routes';
+
+export const linking: LinkingOptions<ReactNavigation.RootParamList> = {
+  prefixes: ['hodie://'],
+  config: {
+    // A link always has the tabs beneath it, so Back has somewhere to go.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Today: { path: 'today', alias: [''] },
+          Journal: 'journal',
+          Practice: 'practice',
+          Plan: ':section(habits|goals)',
+          Mementos: 'mementos',
+        },
+      },
+      Onboarding: 'welcome',
+      ...Object.fromEntries(Object.entries(routes).map(([name, { path }]) => [name, path])),
+      Unknown: '*',
+    },
+  },
+};

@@ -1,0 +1,30 @@
+import * as z from 'zod/mini';
+
+/** A moment in UTC, always as `toISOString` spells it, so moments sort as strings. */
+export const instantSchema = z.iso.datetime({ precision: 3 });
+
+/** A time on the wall clock, `HH:mm`. */
+export const clockTimeSchema = z
+  .string()
+  .check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time.'));
+
+export const nowInstant = () => new Date().toISOString();
+
+/** `wanted`, unless the clock was set back: a record's stamp always passes its previous one. */
+export const stampAfter = (previous: string | undefined, wanted: string) =>
+  previous === undefined || wanted > previous
+    ? wanted
+    : new Date(Date.parse(previous) + 1).toISOString();
+
+export const clockTimeOf = (moment: Date) => moment.toTimeString().slice(0, 5);
+
+/** Any moment that shows this time, for pickers and formatters. */
+export const momentShowing = (clockTime: string) => new Date(`2001-01-15T${clockTime}:00`);
+
+export type PartOfDay = 'morning' | 'afternoon' | 'evening' | 'night';
+
+export function partOfDay(hour: number): PartOfDay {
+  if (hour < 5 || hour >= 22) return 'night';
+  if (hour < 12) return 'morning';
+  return hour < 18 ? 'afternoon' : 'evening';
+}

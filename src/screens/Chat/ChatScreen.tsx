@@ -1,0 +1,6 @@
+// SLOT
+import { Screen } from '../../components/ui/Screen';
+
+export default function ChatScreen() {
+  return <Screen title="Chat">{null}</Screen>;
+}

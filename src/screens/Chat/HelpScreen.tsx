@@ -1,0 +1,6 @@
+// SLOT
+import { Screen } from '../../components/ui/Screen';
+
+export default function HelpScreen() {
+  return <Screen title="Help">{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+// SLOT
+import { Screen } from '../../components/ui/Screen';
+
+export default function HabitScreen() {
+  return <Screen title="Habit">{null}</Screen>;
+}

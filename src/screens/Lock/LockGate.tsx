@@ -1,0 +1,4 @@
+// SLOT
+import type { ReactNode } from 'react';
+
+export const LockGate = ({ children }: { children: ReactNode }) => children;

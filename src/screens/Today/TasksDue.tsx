@@ -1,0 +1,2 @@
+// SLOT
+export const TasksDue = () => null;

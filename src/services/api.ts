@@ -1,0 +1,3 @@
+// SLOT
+export type Api = object;
+export const createApi = (serverUrl: string): Api => ({ serverUrl });

@@ -1,0 +1,4 @@
+// SLOT
+import type { DeviceLock } from './types';
+
+export const deviceLock: DeviceLock = {};

@@ -1,0 +1,2 @@
+// SLOT
+export type DeviceLock = object;

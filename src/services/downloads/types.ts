@@ -1,0 +1,5 @@
+// SLOT
+export interface Downloads {
+  /** Removes everything that was downloaded. */
+  clear(): Promise<void>;
+}

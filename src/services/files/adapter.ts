@@ -1,0 +1,4 @@
+// SLOT
+import type { Files } from './types';
+
+export const files: Files = { clear: async () => {} };

@@ -1,0 +1,5 @@
+// SLOT
+export interface Files {
+  /** Removes every exported or picked file that the app still holds. */
+  clear(): Promise<void>;
+}

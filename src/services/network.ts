@@ -1,0 +1,3 @@
+// SLOT
+export type Network = object;
+export const network: Network = {};

@@ -1,0 +1,4 @@
+// SLOT
+import type { Secrets } from './types';
+
+export const secrets: Secrets = {};

@@ -1,0 +1,3 @@
+// SLOT
+export type StoreReview = object;
+export const storeReview: StoreReview = {};

@@ -1,0 +1,4 @@
+// SLOT
+export interface Widgets {
+  clear(): Promise<void>;
+}
