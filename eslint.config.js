@@ -35,8 +35,14 @@ const WHOLE_PACKAGES = [
   '@expo/vector-icons',
   '@expo-google-fonts/lora',
   '@expo-google-fonts/plus-jakarta-sans',
-  'zod',
 ].map((name) => ({ name, message: 'Import a subpath, to keep the bundle small.' }));
+
+const NEWER_ZOD = ['zod', 'zod/mini', 'zod/v4'].map((name) => ({
+  name,
+  message: "Import 'zod/v3': the newer entries add 500 KB to start-up.",
+}));
+
+const HEAVY = [...WHOLE_PACKAGES, ...NEWER_ZOD];
 
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'build', 'test-results', '{,dev/}{ios,android}'] },
@@ -77,7 +83,7 @@ module.exports = defineConfig([
     files: ['src/**', 'contract/**'],
     rules: {
       'no-console': 'error',
-      'no-restricted-imports': ['error', { paths: [...WHOLE_PACKAGES, 'expo-constants'] }],
+      'no-restricted-imports': ['error', { paths: [...HEAVY, 'expo-constants'] }],
     },
   },
   {
@@ -87,7 +93,7 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
-          paths: WHOLE_PACKAGES,
+          paths: HEAVY,
           patterns: [
             { regex: '^(@?react|@?expo|node:)', message: 'Rules and stores know no platform.' },
           ],

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 export const ACTIVITY_LOG_LIMIT = 200;
 export const CRASH_FRAME_LIMIT = 12;
@@ -40,18 +40,16 @@ export const ERROR_TYPES = [
   'Other',
 ] as const;
 
-const position = z.int().check(z.nonnegative());
+const position = z.number().int().nonnegative();
 
 /** Only closed lists and numbers, so nothing that the user wrote can reach the log. */
 export const activityEntrySchema = z.discriminatedUnion('kind', [
-  z.strictObject({ kind: z.literal('event'), at: z.iso.datetime(), name: z.enum(ACTIVITY_EVENTS) }),
-  z.strictObject({
+  z.object({ kind: z.literal('event'), at: z.string().datetime(), name: z.enum(ACTIVITY_EVENTS) }),
+  z.object({
     kind: z.literal('crash'),
-    at: z.iso.datetime(),
+    at: z.string().datetime(),
     errorType: z.enum(ERROR_TYPES),
-    frames: z
-      .array(z.strictObject({ line: position, column: position }))
-      .check(z.maxLength(CRASH_FRAME_LIMIT)),
+    frames: z.array(z.object({ line: position, column: position })).max(CRASH_FRAME_LIMIT),
   }),
 ]);
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { contentIdSchema, itemFields, wording } from './item';
 
 /** A book as a content pack carries it, with each chapter's Markdown. */
@@ -12,7 +12,7 @@ export const bookSchema = z.object({
     .array(
       z.object({ id: contentIdSchema, title: wording, treatsSuicide: z.boolean(), body: wording }),
     )
-    .check(z.minLength(1)),
+    .min(1),
 });
 
 export type PackBook = z.infer<typeof bookSchema>;

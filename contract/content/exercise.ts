@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { itemFields, wording } from './item';
 import { passageSchema } from './quote';
 
@@ -7,9 +7,7 @@ export const exerciseSchema = z.object({
   title: wording,
   why: wording,
   passage: z.nullable(passageSchema),
-  steps: z
-    .array(z.object({ prompt: wording, kind: z.enum(['text', 'list']) }))
-    .check(z.minLength(1)),
+  steps: z.array(z.object({ prompt: wording, kind: z.enum(['text', 'list']) })).min(1),
 });
 
 export type Exercise = z.infer<typeof exerciseSchema>;

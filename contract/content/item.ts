@@ -1,8 +1,8 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
-export const contentIdSchema = z.string().check(z.regex(/^[a-z0-9][a-z0-9.-]{0,79}$/i));
+export const contentIdSchema = z.string().regex(/^[a-z0-9][a-z0-9.-]{0,79}$/i);
 
-export const wording = z.string().check(z.minLength(1));
+export const wording = z.string().min(1);
 
 /** What every piece of content has. */
 export const itemFields = { id: contentIdSchema, premium: z.boolean() };

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { contentIdSchema, itemFields, wording } from './item';
 
 /** A place in a book, by the reference in its heading, such as `4.3`. */
@@ -9,7 +9,7 @@ export const quoteSchema = z.object({
   text: wording,
   author: wording,
   source: z.nullable(wording),
-  dayIndex: z.nullable(z.int()),
+  dayIndex: z.nullable(z.number().int()),
   passage: z.nullable(passageSchema),
 });
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 import { useAction } from './useAction';
 
 /** Fields checked by a schema. Messages appear at the first submit, and go as they are mended. */
 export function useForm<Values extends object, Valid>(
-  schema: z.ZodMiniType<Valid>,
+  schema: z.ZodType<Valid, z.ZodTypeDef, unknown>,
   initial: Values,
   onValid: (valid: Valid) => unknown,
 ) {

@@ -1,7 +1,7 @@
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
-export const daySchema = z.iso.date('Enter a real date as YYYY-MM-DD.').brand<'Day'>();
+export const daySchema = z.string().date('Enter a real date as YYYY-MM-DD.').brand<'Day'>();
 
 /** A local calendar date, `YYYY-MM-DD`. Days compare and sort as strings. */
 export type Day = z.infer<typeof daySchema>;
@@ -63,16 +63,11 @@ function tidyTypedDay(typed: string): string {
   return parts ? spell(Number(parts[1]), Number(parts[2]), Number(parts[3])) : text;
 }
 
-const tidiedText = z.pipe(z.string(), z.transform(tidyTypedDay));
-
 /** A date field's text, as people type it: `1990-06-15`, `1990/6/15` or `19900615`. */
-export const typedDaySchema = z.pipe(tidiedText, daySchema);
+export const typedDaySchema = z.string().transform(tidyTypedDay).pipe(daySchema);
 
 /** The same for a field that may be left empty, which gives null. */
-export const optionalTypedDaySchema = z.pipe(
-  z.pipe(
-    tidiedText,
-    z.transform((text) => text || null),
-  ),
-  z.nullable(daySchema),
-);
+export const optionalTypedDaySchema = z
+  .string()
+  .transform((typed) => tidyTypedDay(typed) || null)
+  .pipe(daySchema.nullable());

@@ -1,12 +1,10 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 /** A moment in UTC, always as `toISOString` spells it, so moments sort as strings. */
-export const instantSchema = z.iso.datetime({ precision: 3 });
+export const instantSchema = z.string().datetime({ precision: 3 });
 
 /** A time on the wall clock, `HH:mm`. */
-export const clockTimeSchema = z
-  .string()
-  .check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time.'));
+export const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time.');
 
 export const nowInstant = () => new Date().toISOString();
 

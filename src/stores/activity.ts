@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import {
   ACTIVITY_LOG_LIMIT,
   activityEntrySchema,
@@ -13,7 +13,7 @@ import type { Records } from './records';
 import { ONLY, type Database } from './storage/database';
 
 const lineSchema = z.object({
-  number: z.int(),
+  number: z.number().int(),
   entry: activityEntrySchema,
   updatedAt: instantSchema,
 });

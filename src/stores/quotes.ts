@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { quoteSchema } from '../../contract/content/quote';
 import bundledQuotes from '../data/quotes.json';
 import { withAdded } from '../rules/catalogue';

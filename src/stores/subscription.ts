@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { allows, type Wish } from '../rules/limits';
 import { instantSchema } from '../rules/time';
 import type { Entitlement } from '../services/billing';

@@ -21,7 +21,7 @@ export const typography = {
   hero: typeStyle(fonts.serifBold, 41, 50, 1.2),
   title: typeStyle(fonts.serifBold, 33, 41, 1.25),
   serifHeading: typeStyle(fonts.serifBold, 21, 28, 1.6),
-  quote: typeStyle(fonts.serif, 21, 31, 1.7),
+  quote: typeStyle(fonts.serif, 19, 29, 1.7),
   reading: typeStyle(fonts.serif, 17, 27),
   aside: typeStyle(fonts.serifItalic, 17, 26),
   stat: typeStyle(fonts.sansBold, 26, 32, 1.5),

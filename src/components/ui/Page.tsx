@@ -38,6 +38,7 @@ export function Page({ bar, footer, fixed, scrollRef, children }: PageProps) {
           ) : (
             <ScrollView
               ref={scrollRef}
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { dayOf, daySchema } from '../days';
 import { instantSchema } from '../time';
 import { idSchema } from './fields';
@@ -25,8 +25,10 @@ export const entrySchema = z.object({
   promptText: z.nullable(z.string()),
   exerciseId: z.nullable(idSchema),
   title: z.nullable(z.string()),
-  body: z.string().check(z.maxLength(ENTRY_BODY_LIMIT)),
-  mood: z.nullable(z.literal(MOODS)),
+  body: z.string().max(ENTRY_BODY_LIMIT),
+  mood: z.nullable(
+    z.number().refine((mood): mood is Mood => mood in MOOD_NAMES, 'A mood runs from 1 to 5.'),
+  ),
   tags: z.array(z.string()),
   day: daySchema,
   createdAt: instantSchema,

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { dayOf, daySchema, EVERY_WEEKDAY, type Day } from '../days';
 import { clockTimeSchema, instantSchema } from '../time';
 import { idSchema, requiredText } from './fields';
@@ -6,13 +6,13 @@ import { idSchema, requiredText } from './fields';
 export const HABIT_NAME_LIMIT = 60;
 export const DEFAULT_HABIT_ICON = 'leaf-outline';
 
-const weekdays = z.array(z.int().check(z.gte(0), z.lte(6)));
+const weekdays = z.array(z.number().int().min(0).max(6));
 
 export const habitSchema = z.object({
   id: idSchema,
   name: requiredText('a name', HABIT_NAME_LIMIT),
   icon: z.string(),
-  days: weekdays.check(z.minLength(1, 'Choose at least one day.')),
+  days: weekdays.min(1, 'Choose at least one day.'),
   // Oldest first. Each held for the days before its `until`.
   pastSchedules: z.array(z.object({ until: daySchema, days: weekdays })),
   startDay: daySchema,

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { patternSchema } from '../../../contract/content/pattern';
 import { daySchema } from '../days';
 import { instantSchema } from '../time';
@@ -12,7 +12,7 @@ export const practiceLogSchema = z.object({
   title: z.string(),
   // The entry that holds an exercise's or a routine's answers.
   entryId: z.nullable(idSchema),
-  seconds: z.int().check(z.nonnegative()),
+  seconds: z.number().int().nonnegative(),
   day: daySchema,
   completedAt: instantSchema,
   updatedAt: instantSchema,

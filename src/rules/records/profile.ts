@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { daySchema } from '../days';
 import { clockTimeSchema, instantSchema } from '../time';
 import { idSchema } from './fields';
@@ -10,14 +10,14 @@ export const WIDGET_MODES = ['clock', 'quote', 'habits'] as const;
 export const profileSchema = z.object({
   id: idSchema,
   birthDate: daySchema,
-  lifespanYears: z.int().check(z.gte(LIFESPAN.min), z.lte(LIFESPAN.max)),
+  lifespanYears: z.number().int().min(LIFESPAN.min).max(LIFESPAN.max),
   reminderTime: z.nullable(clockTimeSchema),
   theme: z.enum(THEMES),
   soundsOn: z.boolean(),
   hapticsOn: z.boolean(),
   widgetMode: z.enum(WIDGET_MODES),
   showClock: z.boolean(),
-  readerFontSize: z.int().check(z.gte(12), z.lte(32)),
+  readerFontSize: z.number().int().min(12).max(32),
   createdAt: instantSchema,
   updatedAt: instantSchema,
 });

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { passageSchema } from '../../../contract/content/quote';
 import { daySchema } from '../days';
 import { instantSchema } from '../time';
@@ -8,7 +8,7 @@ import { idSchema } from './fields';
 export const savedQuoteSchema = z.object({
   id: idSchema,
   quoteId: z.nullable(idSchema),
-  text: z.string().check(z.minLength(1)),
+  text: z.string().min(1),
   author: z.nullable(z.string()),
   source: z.nullable(z.string()),
   passage: z.nullable(passageSchema),
@@ -21,7 +21,7 @@ export const readingPositionSchema = z.object({
   bookId: idSchema,
   chapterId: idSchema,
   // Characters into the chapter, so that it holds at any font size.
-  offset: z.int().check(z.nonnegative()),
+  offset: z.number().int().nonnegative(),
   updatedAt: instantSchema,
 });
 

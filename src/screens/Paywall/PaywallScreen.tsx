@@ -20,7 +20,8 @@ const PAID_ITEMS = [
   { icon: 'compass-outline', text: 'All exercises and prompts' },
   { icon: 'leaf-outline', text: 'All breathing patterns, and your own' },
   { icon: 'moon-outline', text: 'Every scene and its sound' },
-  { icon: 'infinite-outline', text: `More than ${FREE_HABITS} habits, and no daily limit on chat` },
+  { icon: 'infinite-outline', text: `More than ${FREE_HABITS} habits` },
+  { icon: 'chatbubble-outline', text: 'Chat without a daily limit' },
 ] as const;
 
 export default function PaywallScreen() {
@@ -65,7 +66,7 @@ export default function PaywallScreen() {
       <PaywallHeadline
         subtitle={paid ? 'All of this is yours. Thank you.' : 'The whole practice, without limits.'}
       />
-      <Column gap="sm">
+      <Column gap="md">
         {PAID_ITEMS.map(({ icon, text }) => (
           <Row key={icon} gap="md">
             <IconTile name={icon} size={32} />

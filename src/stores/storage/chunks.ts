@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import type { Day } from '../../rules/days';
 
 /** Android cannot read back a value over about 2 MB, and a character can take three bytes. */
@@ -18,7 +18,7 @@ export interface Stamped {
 
 export interface CollectionSpec<T extends Stamped> {
   name: string;
-  schema: z.ZodMiniType<T>;
+  schema: z.ZodType<T, z.ZodTypeDef, unknown>;
   keyOf(record: NoInfer<T>): string;
   /** Left out, the collection is one period, which is read at start-up. */
   periodOf?(record: NoInfer<T>): string;
@@ -78,7 +78,10 @@ export const serializeChunk = <T>({ records }: Chunk<T>) =>
   records.size > 0 ? JSON.stringify([...records.values()]) : null;
 
 /** The records in a stored chunk, or null when it is damaged. */
-export function parseChunk<T>(text: string, schema: z.ZodMiniType<T>): T[] | null {
+export function parseChunk<T>(
+  text: string,
+  schema: z.ZodType<T, z.ZodTypeDef, unknown>,
+): T[] | null {
   try {
     return z.array(schema).safeParse(JSON.parse(text)).data ?? null;
   } catch (error) {

@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 import { createStore } from 'zustand/vanilla';
 import type { Day } from '../../rules/days';
 import type { KeyValueStorage } from '../../services/storage/types';
@@ -77,7 +77,7 @@ export async function openDatabase(storage: KeyValueStorage) {
     collection,
 
     /** A collection of one record, under the key `ONLY`. */
-    single: <T extends Stamped>(name: string, schema: z.ZodMiniType<T>) =>
+    single: <T extends Stamped>(name: string, schema: z.ZodType<T, z.ZodTypeDef, unknown>) =>
       collection({ name, schema, keyOf: () => ONLY }),
 
     async loadForStart(today: Day) {
