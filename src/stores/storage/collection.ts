@@ -67,7 +67,7 @@ export function createCollection<T extends Stamped>(spec: CollectionSpec<T>, dis
   }
 
   async function find(key: string) {
-    if (!index.get(key)) await loadAll();
+    await loadAll();
     return index.get(key);
   }
 
@@ -79,9 +79,8 @@ export function createCollection<T extends Stamped>(spec: CollectionSpec<T>, dis
   }
 
   function supersede(key: string, record: T): T {
-    const previous = index.get(key);
-    if (record === previous) return record;
-    const stamped = { ...record, updatedAt: stampAfter(previous?.updatedAt, record.updatedAt) };
+    if (record === index.get(key)) return record;
+    const stamped = { ...record, updatedAt: stampAfter(index.lastStamp(key), record.updatedAt) };
     index.set(key, stamped);
     return stamped;
   }
@@ -117,14 +116,20 @@ export function createCollection<T extends Stamped>(spec: CollectionSpec<T>, dis
     spec.schema.parse({ ...record, updatedAt: nowInstant() });
 
   const fold = (...keys: string[]) =>
-    change(() => store(keys.flatMap((key) => index.get(key) ?? [])));
+    change(async () => {
+      const unfolded = keys.filter(
+        (key) => strays.has(key) || shelf.copiesOf(key).some(({ chunk }) => chunk.period === DRAFT),
+      );
+      await loadEveryCopy(unfolded);
+      return store(unfolded.flatMap((key) => index.get(key) ?? []));
+    });
 
   return {
     getState: view.getState,
     subscribe: view.subscribe,
     load,
     loadAll,
-    /** A record from anywhere in history. */
+    /** The newest copy in all history. Open a record with this before changing it. */
     find,
 
     put: (...records: Unstamped<T>[]) => change(async () => store(records.map(checked))),
@@ -148,9 +153,15 @@ export function createCollection<T extends Stamped>(spec: CollectionSpec<T>, dis
 
     remove: (keys: readonly string[]) =>
       change(async () => {
-        if (keys.some((key) => !index.get(key))) await loadAll();
-        await loadEveryCopy(keys);
-        const stored = shelf.drop(keys.flatMap(shelf.copiesOf));
+        await loadAll();
+        const copies = keys.flatMap(shelf.copiesOf);
+        const older = copies.filter(({ key, record }) => record !== index.get(key));
+        const inSeveralPlaces = copies.length > new Set(copies.map(({ key }) => key)).size;
+        // The newest copy lands first and goes last, so a kill in between can't bring back an older one.
+        const stored = shelf
+          .write(inSeveralPlaces ? copies.map(({ chunk }) => chunk) : [])
+          .then(() => shelf.drop(older))
+          .then(() => shelf.drop(copies));
         keys.forEach(index.delete);
         publish();
         return { stored };
@@ -166,7 +177,7 @@ export function createCollection<T extends Stamped>(spec: CollectionSpec<T>, dis
         return { stored };
       }),
 
-    /** Moves a draft into its period's chunk. */
+    /** Moves a draft, if there is one, into its period's chunk. */
     foldDraft: (key: string) => fold(key),
 
     loadForStart: (today: Day) => load(DRAFT, ...(spec.startPeriods?.(today) ?? [WHOLE])),

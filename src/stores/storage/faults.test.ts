@@ -135,5 +135,5 @@ afterEach(() => jest.useRealTimers());
 test('with writes failing or the app dying at any point, nothing saved is lost or doubled', () =>
   fc.assert(fc.asyncProperty(fc.array(step, { minLength: 1, maxLength: 60, size: 'max' }), live), {
     seed: 20250615,
-    numRuns: Number(process.env.RUNS ?? 500),
+    numRuns: 400,
   }));

@@ -1,9 +1,12 @@
+import type { Stamped } from './chunks';
+
 const NONE: readonly never[] = [];
 
 /** The newest copy of each record, with lists that keep their identity until they change. */
-export function createRecordIndex<T>(periodOf: (record: T) => string) {
+export function createRecordIndex<T extends Stamped>(periodOf: (record: T) => string) {
   const byKey = new Map<string, T>();
   const byPeriod = new Map<string, { records: Map<string, T>; list?: readonly T[] }>();
+  const deletedStamps = new Map<string, string>();
   let everything: readonly T[] | undefined;
 
   function changeGroupOf(record: T) {
@@ -24,6 +27,9 @@ export function createRecordIndex<T>(periodOf: (record: T) => string) {
       return group ? (group.list ??= [...group.records.values()]) : NONE;
     },
 
+    /** Outlives a delete, whose write may not have landed yet. */
+    lastStamp: (key: string) => byKey.get(key)?.updatedAt ?? deletedStamps.get(key),
+
     periods: () => [...byPeriod.keys()],
 
     set(key: string, record: T) {
@@ -35,7 +41,9 @@ export function createRecordIndex<T>(periodOf: (record: T) => string) {
 
     delete(key: string) {
       const previous = byKey.get(key);
-      if (previous) changeGroupOf(previous).delete(key);
+      if (!previous) return;
+      changeGroupOf(previous).delete(key);
+      deletedStamps.set(key, previous.updatedAt);
       byKey.delete(key);
     },
   };

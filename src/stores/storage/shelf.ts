@@ -37,6 +37,7 @@ export function createShelf<T extends Stamped>(
   const reading = new Map<string, Promise<void>>();
   const chunks = new Map<string, Chunk<T>>();
   const damaged = new Set<string>();
+  let dropped = Promise.resolve();
 
   function takeIn(key: string, period: string, text: string) {
     const records = parseChunk(text, spec.schema);
@@ -66,12 +67,6 @@ export function createShelf<T extends Stamped>(
         disk.writer.write(chunk.key, () => serializeChunk(chunk)),
       ),
     );
-  }
-
-  function dropUnchanged(copies: Copy<T>[]) {
-    const unchanged = copies.filter(({ chunk, key, record }) => chunk.records.get(key) === record);
-    for (const { chunk, key } of unchanged) takeOut(chunk, key);
-    return write(unchanged.map(({ chunk }) => chunk));
   }
 
   return {
@@ -110,10 +105,14 @@ export function createShelf<T extends Stamped>(
       }
     },
 
-    /** A draft goes last: it is read first at start-up, so no older copy is ever taken for the newest. */
-    async drop(copies: Copy<T>[]) {
-      await dropUnchanged(copies.filter(({ chunk }) => chunk.period !== DRAFT));
-      await dropUnchanged(copies.filter(({ chunk }) => chunk.period === DRAFT));
+    /** Resolves once these copies, and all dropped before them, are gone. One replaced meanwhile stays. */
+    drop(copies: Copy<T>[]) {
+      const unchanged = copies.filter(
+        ({ chunk, key, record }) => chunk.records.get(key) === record,
+      );
+      for (const { chunk, key } of unchanged) takeOut(chunk, key);
+      const written = write(copies.map(({ chunk }) => chunk));
+      return (dropped = dropped.then(() => written));
     },
   };
 }
