@@ -44,12 +44,16 @@ const position = z.number().int().nonnegative();
 
 /** Only closed lists and numbers, so nothing that the user wrote can reach the log. */
 export const activityEntrySchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('event'), at: z.string().datetime(), name: z.enum(ACTIVITY_EVENTS) }),
-  z.object({
+  z.strictObject({
+    kind: z.literal('event'),
+    at: z.string().datetime(),
+    name: z.enum(ACTIVITY_EVENTS),
+  }),
+  z.strictObject({
     kind: z.literal('crash'),
     at: z.string().datetime(),
     errorType: z.enum(ERROR_TYPES),
-    frames: z.array(z.object({ line: position, column: position })).max(CRASH_FRAME_LIMIT),
+    frames: z.array(z.strictObject({ line: position, column: position })).max(CRASH_FRAME_LIMIT),
   }),
 ]);
 

@@ -1,6 +1,7 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { ACTIVITY_LOG_LIMIT, activityEntrySchema } from './activity';
+import { isWithin } from './length';
 
 export const EMAIL_LENGTH_LIMIT = 254;
 export const CODE_LENGTH = 6;
@@ -27,26 +28,29 @@ export const ERROR_CODES = [
 ] as const;
 
 const textUpTo = (limit: number) =>
-  z.string().check(z.maxLength(limit), z.regex(/\S/, 'Must not be blank'));
+  z
+    .string()
+    .regex(/\S/, 'Must not be blank')
+    .refine(isWithin(limit), `Must be at most ${limit} characters`);
 
 /** Checks the length first, so that a huge list is refused without a look at each item. */
-const listOf = <Item extends z.ZodMiniType>(item: Item, min: number, max: number) =>
-  z.pipe(z.array(z.any()).check(z.minLength(min), z.maxLength(max)), z.array(item));
+const listOf = <Item extends z.ZodTypeAny>(item: Item, min: number, max: number) =>
+  z.array(z.any()).min(min).max(max).pipe(z.array(item));
 
-export const emailSchema = z.pipe(
-  z.string().check(z.trim(), z.toLowerCase(), z.maxLength(EMAIL_LENGTH_LIMIT)),
-  z.email(),
-);
-
-export const codeSchema = z
+export const emailSchema = z
   .string()
-  .check(z.trim(), z.length(CODE_LENGTH), z.regex(/^\d*$/, 'Must be digits'));
+  .trim()
+  .toLowerCase()
+  .max(EMAIL_LENGTH_LIMIT)
+  .pipe(z.string().email());
+
+export const codeSchema = z.string().trim().length(CODE_LENGTH).regex(/^\d*$/, 'Must be digits');
 
 export const requestCodeBodySchema = z.object({ email: emailSchema });
 
 export const verifyBodySchema = z.object({ email: emailSchema, code: codeSchema });
 
-export const verifyAnswerSchema = z.object({ token: z.string().check(z.minLength(1)) });
+export const verifyAnswerSchema = z.object({ token: z.string().min(1) });
 
 const chatTurnSchema = z.object({
   role: z.enum(['user', 'assistant']),
@@ -55,7 +59,7 @@ const chatTurnSchema = z.object({
 
 export const chatBodySchema = z.object({
   /** Of the new message, which is the last of `messages`. A retry sends the same id. */
-  id: z.uuid(),
+  id: z.string().uuid(),
   messages: listOf(chatTurnSchema, 1, CHAT_HISTORY_LIMIT),
   /** An IANA name, such as Europe/Rome. */
   timeZone: textUpTo(64),
@@ -64,13 +68,13 @@ export const chatBodySchema = z.object({
 export const chatAnswerSchema = z.object({
   reply: textUpTo(CHAT_TEXT_LIMIT),
   /** Free messages left today; null on a paid plan, which has no limit. */
-  remaining: z.nullable(z.int().check(z.nonnegative())),
+  remaining: z.nullable(z.number().int().nonnegative()),
 });
 
 export const feedbackBodySchema = z.object({
-  id: z.uuid(),
+  id: z.string().uuid(),
   text: textUpTo(FEEDBACK_TEXT_LIMIT),
-  rating: z.nullable(z.int().check(z.minimum(1), z.maximum(5))),
+  rating: z.nullable(z.number().int().min(1).max(5)),
   log: z.optional(listOf(activityEntrySchema, 0, ACTIVITY_LOG_LIMIT)),
 });
 

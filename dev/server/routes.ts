@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { requestCodeBodySchema } from '../../contract/api';
 import { requireAccount } from '../../server/src/auth/sessions';
@@ -8,7 +8,7 @@ import { ApiError } from '../../server/src/http/apiError';
 import { parseInput } from '../../server/src/http/body';
 import type { SmtpSink } from './smtpSink';
 
-const planBodySchema = z.object({ paidUntil: z.iso.datetime({ offset: true }).nullable() });
+const planBodySchema = z.object({ paidUntil: z.string().datetime({ offset: true }).nullable() });
 
 export function devRoutes(database: Database, sink: SmtpSink): Router {
   return Router()

@@ -1,5 +1,5 @@
 import express from 'express';
-import * as z from 'zod';
+import type { z } from 'zod/v3';
 
 import { ApiError } from './apiError';
 
@@ -7,11 +7,14 @@ import { ApiError } from './apiError';
 export const jsonBodies = express.json({ limit: '1mb' });
 
 /** Refuses bad input with a 400 that names the first field at fault. */
-export function parseInput<Input>(schema: z.core.$ZodType<Input>, input: unknown): Input {
+export function parseInput<Input>(
+  schema: z.ZodType<Input, z.ZodTypeDef, unknown>,
+  input: unknown,
+): Input {
   if (input === undefined) {
     throw new ApiError('invalid_request', { message: 'The body must be application/json.' });
   }
-  const result = z.safeParse(schema, input);
+  const result = schema.safeParse(input);
   if (result.success) return result.data;
 
   const [issue] = result.error.issues;
