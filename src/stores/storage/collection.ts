@@ -29,6 +29,7 @@ export function createCollection<T extends Stamped>(spec: CollectionSpec<T>, dis
   const index = createRecordIndex(periodOf);
   // Records that an earlier run left in a draft, or in two places.
   const strays = new Set<string>();
+  let lastRemoval = Promise.resolve();
   let lastChange: Promise<unknown> = Promise.resolve();
 
   const shelf = createShelf(spec, disk, ({ chunk, key, record }) => {
@@ -158,13 +159,13 @@ export function createCollection<T extends Stamped>(spec: CollectionSpec<T>, dis
         const older = copies.filter(({ key, record }) => record !== index.get(key));
         const inSeveralPlaces = copies.length > new Set(copies.map(({ key }) => key)).size;
         // The newest copy lands first and goes last, so a kill in between can't bring back an older one.
-        const stored = shelf
-          .write(inSeveralPlaces ? copies.map(({ chunk }) => chunk) : [])
+        lastRemoval = lastRemoval
+          .then(() => shelf.write(inSeveralPlaces ? copies.map(({ chunk }) => chunk) : []))
           .then(() => shelf.drop(older))
           .then(() => shelf.drop(copies));
         keys.forEach(index.delete);
         publish();
-        return { stored };
+        return { stored: lastRemoval };
       }),
 
     /** Stores a record that is being edited under a key of its own, so a save costs only its size. */
