@@ -1,9 +1,49 @@
-import { weekdayOf, type Day } from './days';
+import { addDays, EVERY_WEEKDAY, weekdayOf, type Day } from './days';
+import { formatWeekday } from './format';
 import type { Habit } from './records/habit';
 
-/** Whether the habit was due on a day, by the weekdays that it had then. */
-export function isScheduled(habit: Habit, day: Day): boolean {
-  if (day < habit.startDay) return false;
-  const { days } = habit.pastSchedules.find(({ until }) => day < until) ?? habit;
-  return days.includes(weekdayOf(day));
+type Weekdays = Habit['days'];
+
+const areSame = (some: Weekdays, others: Weekdays) =>
+  EVERY_WEEKDAY.every((weekday) => some.includes(weekday) === others.includes(weekday));
+
+function weekdaysOn({ pastSchedules, archived, days }: Habit, day: Day): Weekdays {
+  const past = pastSchedules.find(({ until }) => day < until);
+  // Archiving closes the last schedule. A habit that was imported as archived has none closed.
+  return past?.days ?? (archived && pastSchedules.length > 0 ? [] : days);
 }
+
+/** Whether the habit was due on a day, by the weekdays that it had then. */
+export const isScheduled = (habit: Habit, day: Day) =>
+  day >= habit.startDay && weekdaysOn(habit, day).includes(weekdayOf(day));
+
+/** The schedules that keep every day before `from` as it was, once `next` takes over. */
+function schedulesBefore(habit: Habit, from: Day, next: Weekdays) {
+  const days = weekdaysOn(habit, addDays(from, -1));
+  const earlier = habit.pastSchedules.filter(({ until }) => until < from);
+  return areSame(days, next) ? earlier : [...earlier, { until: from, days }];
+}
+
+/** New weekdays, from a day on. */
+export function changeOfWeekdays(habit: Habit, days: Weekdays, from: Day): Partial<Habit> {
+  if (habit.archived || areSame(days, habit.days)) return { days };
+  return { days, pastSchedules: from > habit.startDay ? schedulesBefore(habit, from, days) : [] };
+}
+
+/** Into the archive or out of it, from a day on. No day in between is due. */
+export const changeOfArchive = (habit: Habit, archived: boolean, from: Day): Partial<Habit> => ({
+  archived,
+  pastSchedules: schedulesBefore(habit, from, archived ? [] : habit.days),
+});
+
+export const weekdaysFrom = (firstWeekday: number) =>
+  EVERY_WEEKDAY.map((offset) => (firstWeekday + offset) % 7);
+
+/** "Every day", or "Mon, Wed, Fri" in the order of the user's week. */
+export const describeWeekdays = (days: Weekdays, firstWeekday: number) =>
+  areSame(days, EVERY_WEEKDAY)
+    ? 'Every day'
+    : weekdaysFrom(firstWeekday)
+        .filter((weekday) => days.includes(weekday))
+        .map((weekday) => formatWeekday(weekday, 'weekdayShort'))
+        .join(', ');
