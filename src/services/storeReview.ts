@@ -1,3 +1,12 @@
-// SLOT
-export type StoreReview = object;
-export const storeReview: StoreReview = {};
+import { isAvailableAsync, requestReview } from 'expo-store-review';
+
+export interface StoreReview {
+  /** The store decides whether its prompt appears. A browser has none. */
+  request(): Promise<void>;
+}
+
+export const storeReview: StoreReview = {
+  async request() {
+    if (await isAvailableAsync()) await requestReview();
+  },
+};

@@ -5,7 +5,8 @@ export type CompanionParams = {
   Chat: undefined;
   Help: undefined;
   SignIn: undefined;
-  Feedback: undefined;
+  /** `report` is the id of a reply that the user objects to. */
+  Feedback: { report?: string } | undefined;
 };
 
 export const companionRoutes: Routes<CompanionParams> = {
@@ -14,6 +15,7 @@ export const companionRoutes: Routes<CompanionParams> = {
   SignIn: {
     path: 'sign-in',
     screen: lazyScreen(() => import('../../screens/Account/SignInScreen')),
+    enters: 'slide_from_bottom',
   },
   Feedback: {
     path: 'feedback',

@@ -1,6 +1,85 @@
-// SLOT
-import { Screen } from '../../components/ui/Screen';
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
+import { Button } from '../../components/ui/Button';
+import { Loading } from '../../components/ui/EmptyState';
+import { Screen, ScreenTitle } from '../../components/ui/Screen';
+import { useStores } from '../../contexts/stores';
+import { space } from '../../theme/tokens';
+import { ClearConversation } from './ClearConversation';
+import { Composer } from './Composer';
+import { Messages } from './Messages';
+import { NextStep } from './NextStep';
+import { Openers } from './Openers';
+import { useChatAccess } from './useChatAccess';
+import { useThread } from './useThread';
+import { useThreadScroll } from './useThreadScroll';
 
 export default function ChatScreen() {
-  return <Screen title="Chat">{null}</Screen>;
+  const { navigate } = useNavigation();
+  const { chat } = useStores();
+  const access = useChatAccess();
+  const { rows, loading, showEarlier } = useThread();
+  const empty = rows.length === 0;
+  const { scroller, content, landmark, follow, keepPlace, onContentSizeChange } =
+    useThreadScroll(!empty);
+  const input = useRef<TextInput>(null);
+
+  function beginWith(words: string) {
+    chat.setDraft(words + chat.getState().draft);
+    input.current?.focus();
+  }
+
+  return (
+    <Screen
+      fixed
+      footer={<Composer access={access} inputRef={input} />}
+      actions={
+        <>
+          <Button
+            label="Get help now"
+            kind="outlined"
+            size="small"
+            style={styles.help}
+            onPress={() => navigate('Help')}
+          />
+          {!empty && <ClearConversation />}
+        </>
+      }
+    >
+      <ScrollView
+        ref={scroller}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.grows}
+        onLayout={follow}
+        onContentSizeChange={onContentSizeChange}
+      >
+        <View ref={content} collapsable={false} style={[styles.grows, styles.content]}>
+          <ScreenTitle title="Chat" subtitle="A companion that listens, at any hour." />
+          {showEarlier && (
+            <Button
+              label="Show earlier messages"
+              kind="text"
+              size="small"
+              onPress={() => {
+                keepPlace();
+                showEarlier();
+              }}
+            />
+          )}
+          {loading && <Loading />}
+          {empty && !loading && access.setUp && access.consented && <Openers onPick={beginWith} />}
+          {!empty && <Messages rows={rows} access={access} landmark={landmark} />}
+          <NextStep {...access} />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  help: { flexShrink: 1 },
+  grows: { flexGrow: 1 },
+  content: { gap: space.lg, paddingHorizontal: space.gutter, paddingBottom: space.xs },
+});

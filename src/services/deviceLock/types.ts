@@ -1,2 +1,12 @@
-// SLOT
-export type DeviceLock = object;
+export type LockAvailability = 'ready' | 'noPasscode' | 'unavailable';
+
+/** The phone's own biometrics and passcode. */
+export interface DeviceLock {
+  availability(): Promise<LockAvailability>;
+  /** Shows the phone's prompt. False when it is cancelled or fails. */
+  confirmOwner(reason: string): Promise<boolean>;
+  /** Hides the app's picture in the app switcher, or shows it again. */
+  hidePreview(hidden: boolean): Promise<void>;
+  /** The app is out of sight. Unlike leaving, a system prompt over the app doesn't count. */
+  onBackground(listener: () => void): () => void;
+}

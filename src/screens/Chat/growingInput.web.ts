@@ -1,0 +1,1 @@
+export const growingInput = { fieldSizing: 'content' };
