@@ -1,0 +1,84 @@
+import { parse } from 'date-fns/parse';
+import { addDays, dayOf, typedDaySchema, type Day } from '../days';
+import { Refusal } from '../errors';
+
+export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+/** A date such as 01/02/2024, in a file that doesn't show which comes first. */
+export class UnclearDate extends Refusal {
+  readonly readings: Record<DateOrder, Day>;
+
+  constructor(place: string, text: string, readings: Record<DateOrder, Day>) {
+    super(
+      `${place}: the date "${text}" is ambiguous, as either the day or the month may be first.`,
+    );
+    this.readings = readings;
+  }
+}
+
+const SPREADSHEET_DAY_ZERO = '1899-12-30' as Day;
+// A year of two digits falls within fifty years of this one.
+const CENTURY_MIDDLE = new Date(2020, 0, 1);
+
+const TIME_AFTER_DATE = /(?:T|,?\s)(\d\d?:\d\d.{0,30})$/;
+const ZONE = /\s*(?:Z|UTC|GMT|([+-]\d\d):?(\d\d)?)$/i;
+const MORNING = /a\.?\s?m\.?|午前|上午|오전/i;
+const AFTERNOON = /p\.?\s?m\.?|午後|下午|오후/i;
+
+function inFormats(text: string, ...formats: string[]): Day | undefined {
+  const words = text.replace(/[\s,./-]+/g, ' ').trim();
+  const year = / (\d\d|\d{4})$/.exec(words)?.[1];
+  if (!year) return undefined;
+  const date = formats
+    .map((format) => parse(words, `${format} ${'y'.repeat(year.length)}`, CENTURY_MIDDLE))
+    .find((found) => !Number.isNaN(found.getTime()));
+  return date && dayOf(date);
+}
+
+/** The day that a cell means under each order. Most spellings mean the same under both. */
+export function readingsOf(cell: string): Partial<Record<DateOrder, Day>> {
+  const text = cell.normalize('NFKC').trim().replace(TIME_AFTER_DATE, '');
+  if (/^\d\d?(\/\d\d?\/\d+|-\d\d?-\d{4})$/.test(text)) {
+    return { dayFirst: inFormats(text, 'd M'), monthFirst: inFormats(text, 'M d') };
+  }
+  const day = /^\d{5}$/.test(text)
+    ? addDays(SPREADSHEET_DAY_ZERO, Number(text))
+    : (typedDaySchema.safeParse(text).data ??
+      inFormats(text, 'd MMMM', 'MMMM d', ...(text.includes('.') ? ['d M'] : [])));
+  return { dayFirst: day, monthFirst: day };
+}
+
+/** The order shown by the first date that can be read only one way, such as 31/01/2024. */
+export function orderShownBy(cells: string[]): DateOrder | undefined {
+  for (const cell of new Set(cells)) {
+    const readings = readingsOf(cell);
+    const possible = DATE_ORDERS.filter((order) => readings[order]);
+    if (possible.length === 1) return possible[0];
+  }
+  return undefined;
+}
+
+/** A 12- or 24-hour time as `HH:mm:ss.SSS`. */
+export function readTime(cell: string): string | undefined {
+  const text = cell.normalize('NFKC');
+  const half = [MORNING, AFTERNOON].find((marker) => marker.test(text));
+  const digits = (half ? text.replace(half, '') : text).trim();
+  const parts = /^(\d\d?)[:.]([0-5]\d)(?:[:.]([0-5]\d)(?:[.,](\d+))?)?$/.exec(digits);
+  if (!parts || Number(parts[1]) > (half ? 12 : 23)) return undefined;
+  const [, shown, minutes, seconds = '00', fraction = ''] = parts;
+  const hours = half ? (Number(shown) % 12) + (half === AFTERNOON ? 12 : 0) : Number(shown);
+  return `${String(hours).padStart(2, '0')}:${minutes}:${seconds}.${fraction.padEnd(3, '0').slice(0, 3)}`;
+}
+
+/** A date and a time as a moment. Without a zone it is in UTC, as the export wrote it. */
+export function readInstant(cell: string, readDay: (cell: string) => Day | undefined) {
+  if (/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/.test(cell)) return cell;
+  const clock = TIME_AFTER_DATE.exec(cell)?.[1] ?? '00:00';
+  const [, hours = '+00', minutes = '00'] = ZONE.exec(clock) ?? [];
+  const moment = new Date(
+    `${readDay(cell)}T${readTime(clock.replace(ZONE, ''))}${hours}:${minutes}`,
+  );
+  return Number.isNaN(moment.getTime()) ? undefined : moment.toISOString();
+}

@@ -1,0 +1,72 @@
+import type { z } from 'zod/v3';
+import { Refusal } from '../errors';
+import { formatCount } from '../format';
+import type { TextFile } from './archive';
+import type { DateOrder } from './dates';
+import type { Lists } from './lists';
+import type { Pace } from './pace';
+
+export interface UnknownMood {
+  name: string;
+  entryIds: string[];
+}
+
+/** What a file holds, read and checked. */
+export interface Incoming {
+  source: 'Hodie' | 'Day One' | 'Daylio' | 'Loop';
+  lists: Partial<Lists>;
+  /** Sentences on what changes on the way in, or can't come along. */
+  notes: string[];
+  unknownMoods?: UnknownMood[];
+  /** The ids that imports had made on the device that wrote the file. */
+  imported?: readonly string[];
+}
+
+export interface Reading {
+  now: Date;
+  pace: Pace;
+  /** The user's answer, for files that don't settle it themselves. */
+  dateOrder?: DateOrder;
+}
+
+/** Null when the files are another app's. */
+export type Source = (files: TextFile[], reading: Reading) => Promise<Incoming | null>;
+
+/** A note about so many things, or no note when there are none. */
+export const noteOn = (
+  count: number,
+  noun: [one: string, many?: string],
+  say: (things: string) => string,
+) => (count > 0 ? [say(formatCount(count, ...noun))] : []);
+
+export function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    if (error instanceof SyntaxError) return undefined;
+    throw error;
+  }
+}
+
+export function readJson(file: TextFile): unknown {
+  const value = parseJson(file.text());
+  if (value === undefined) throw new Refusal(`${file.path} is cut short or isn't valid JSON.`);
+  return value;
+}
+
+/** The value, or a refusal that names its place, the field and the cause. */
+export function validated<T>(
+  schema: z.ZodType<T, z.ZodTypeDef, unknown>,
+  value: unknown,
+  place: string,
+): T {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  const causes = result.error.issues.map((issue) => {
+    const field = issue.path.join('.') || 'it';
+    return issue.code === 'invalid_type' && ['null', 'undefined'].includes(issue.received)
+      ? `${field} is missing`
+      : `${field} isn't valid (${issue.message.replace(/\.$/, '')})`;
+  });
+  throw new Refusal(`${place}: ${causes[0]}.`);
+}

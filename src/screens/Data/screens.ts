@@ -1,0 +1,2 @@
+export { DataScreen } from './DataScreen';
+export { RestoreScreen } from './RestoreScreen';
