@@ -1,6 +1,91 @@
-// SLOT
-import { TabScreen } from '../../components/ui/Screen';
+import { useLinkTo, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from '../../components/ui/Button';
+import { Chip } from '../../components/ui/Chip';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Row } from '../../components/ui/Layout';
+import { Page } from '../../components/ui/Page';
+import { ScreenTitle } from '../../components/ui/Screen';
+import { spanOfYear } from '../../rules/history';
+import type { MementoKind } from '../../rules/mementos';
+import { space } from '../../theme/tokens';
+import { KINDS } from './kinds';
+import { OnThisDayCard } from './OnThisDayCard';
+import { Timeline } from './Timeline';
+import { useMementos } from './useMementos';
+
+const PAGE = 20;
+const FILTERS = [undefined, ...(Object.keys(KINDS) as MementoKind[])];
+
+const NOTHING_AT_ALL = {
+  ...KINDS.journal.empty,
+  title: 'Your days will gather here',
+  message: 'Entries, saved quotes, practice and achieved goals make one timeline.',
+};
+
+function NoMementos({ kind }: { kind?: MementoKind }) {
+  const linkTo = useLinkTo();
+  const { action, link, ...words } = kind ? KINDS[kind].empty : NOTHING_AT_ALL;
+  return (
+    <EmptyState
+      {...words}
+      icon={kind ? KINDS[kind].icon : 'grid-outline'}
+      action={{ label: action, onPress: () => linkTo(link) }}
+    />
+  );
+}
 
 export default function MementosScreen() {
-  return <TabScreen title="Mementos">{null}</TabScreen>;
+  const navigation = useNavigation();
+  const [query, setQuery] = useState<{ kind?: MementoKind; enough: number }>({ enough: PAGE });
+  const { mementos, more } = useMementos({ ...query, spanIn: spanOfYear });
+
+  const header = (
+    <>
+      <ScreenTitle
+        atTop
+        title="Mementos"
+        subtitle="What you wrote, kept and did."
+        actions={
+          <Button
+            label="Insights"
+            icon="stats-chart-outline"
+            kind="outlined"
+            size="small"
+            onPress={() => navigation.navigate('Insights')}
+          />
+        }
+      />
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.bleed}>
+        <Row role="radiogroup" aria-label="Type of memento" style={styles.filters}>
+          {FILTERS.map((kind) => (
+            <Chip
+              key={kind ?? 'all'}
+              role="radio"
+              label={kind ? KINDS[kind].filter : 'All'}
+              selected={kind === query.kind}
+              onPress={() => setQuery({ kind, enough: PAGE })}
+            />
+          ))}
+        </Row>
+      </ScrollView>
+      {!query.kind && <OnThisDayCard />}
+    </>
+  );
+
+  return (
+    <Page fixed>
+      <Timeline
+        {...{ mementos, more, header }}
+        empty={<NoMementos kind={query.kind} />}
+        onEndReached={() => more && setQuery({ ...query, enough: mementos.length + PAGE })}
+      />
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  bleed: { marginTop: space.sm, marginHorizontal: -space.gutter },
+  filters: { paddingHorizontal: space.gutter },
+});

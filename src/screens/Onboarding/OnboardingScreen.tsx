@@ -1,6 +1,68 @@
-// SLOT
-import { TabScreen } from '../../components/ui/Screen';
+import { useNavigation } from '@react-navigation/native';
+import { BirthDateField, LifespanField } from '../../components/domain/LifeFields';
+import { Mark } from '../../components/domain/Mark';
+import { ReminderField } from '../../components/domain/ReminderField';
+import { Button } from '../../components/ui/Button';
+import { IconTile } from '../../components/ui/Icon';
+import { Page } from '../../components/ui/Page';
+import { FirstWeeks } from './FirstWeeks';
+import { Step } from './Step';
+import { StepBar } from './StepBar';
+import { useOnboarding } from './useOnboarding';
+
+const PICTURE = 80;
 
 export default function OnboardingScreen() {
-  return <TabScreen title="Welcome">{null}</TabScreen>;
+  const navigation = useNavigation();
+  const { step, answers, back, birth, lifespan, reminder, begin } = useOnboarding();
+  const forms = [birth, lifespan, reminder];
+  const form = forms[step];
+
+  return (
+    <Page
+      bar={<StepBar step={step} count={forms.length + 1} onBack={back} />}
+      footer={
+        form ? (
+          <Button label="Continue" size="large" onPress={form.submit} />
+        ) : (
+          <Button label="Begin" size="large" busy={begin.busy} onPress={begin.run} />
+        )
+      }
+    >
+      {form === birth && (
+        <Step
+          picture={<Mark size={PICTURE} />}
+          title="Welcome to Hodie"
+          message="A private Stoic practice for five minutes a day. It begins with a look at your time."
+        >
+          <BirthDateField {...birth.field('birthDate')} onSubmit={birth.submit} />
+          <Button
+            label="Restore from an export"
+            kind="text"
+            size="small"
+            onPress={() => navigation.navigate('Restore')}
+          />
+        </Step>
+      )}
+      {form === lifespan && (
+        <Step
+          picture={<IconTile name="hourglass-outline" size={PICTURE} />}
+          title="How long a life?"
+          message="Nobody knows, so a guess will do. It is a frame for your days, not a forecast."
+        >
+          <LifespanField {...lifespan.field('lifespanYears')} onSubmit={lifespan.submit} />
+        </Step>
+      )}
+      {form === reminder && (
+        <Step
+          picture={<IconTile name="sunny-outline" tone="amber" size={PICTURE} />}
+          title="Your five minutes"
+          message="A practice keeps best at a set time. Choose one now, or later in Settings."
+        >
+          <ReminderField label="Daily reminder" {...reminder.field('reminderTime')} />
+        </Step>
+      )}
+      {!form && <FirstWeeks life={answers} />}
+    </Page>
+  );
 }

@@ -1,0 +1,37 @@
+import type { Day } from './days';
+
+/** Days from one to another, both included. */
+export interface Span {
+  from: Day;
+  to: Day;
+}
+
+/** Records kept by year or by month, some of which may not be loaded yet. */
+export interface ByPeriod<T> {
+  periods: readonly string[];
+  inPeriod(period: string): readonly T[];
+  isLoaded(period: string): boolean;
+}
+
+export const isInSpan = (day: Day, { from, to }: Span) => day >= from && day <= to;
+
+export const spanOfYear = (year: number | string) =>
+  ({ from: `${year}-01-01`, to: `${year}-12-31` }) as Span;
+
+export const periodsTouching = ({ periods }: ByPeriod<unknown>, { from, to }: Span) =>
+  periods.filter((period) => period <= to && (period >= from || from.startsWith(period)));
+
+/** Reads only the periods that a span touches. Undefined until all of those are loaded. */
+export function recordsIn<T extends { day: Day }>(source: ByPeriod<T>, span: Span) {
+  const periods = periodsTouching(source, span);
+  if (!periods.every(source.isLoaded)) return undefined;
+  return periods.flatMap((period) =>
+    source.inPeriod(period).filter(({ day }) => isInSpan(day, span)),
+  );
+}
+
+/** The days that two spans share, if any. */
+export function overlap(a: Span, b: Span): Span | undefined {
+  const [from, to] = [a.from > b.from ? a.from : b.from, a.to < b.to ? a.to : b.to];
+  return from <= to ? { from, to } : undefined;
+}

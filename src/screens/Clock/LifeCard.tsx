@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useRef } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { ageAt, LIVED_OPACITY, WeekGrid } from '../../components/domain/WeekGrid';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Row } from '../../components/ui/Layout';
+import { Text } from '../../components/ui/Text';
+import { useColors } from '../../contexts/theme';
+import { useToday } from '../../hooks/useToday';
+import { lifeClock, type Life } from '../../rules/clock';
+import { formatCount } from '../../rules/format';
+import { lifeYears } from '../../rules/lifeWeeks';
+import { space } from '../../theme/tokens';
+import { usePractisedWeeks } from './usePractisedWeeks';
+
+const NO_WEEKS: ReadonlySet<number> = new Set();
+
+export function LifeCard({ birthDate, lifespanYears }: Life) {
+  const navigation = useNavigation();
+  const { accent, amber } = useColors();
+  const today = useToday();
+  const { weeksLived, yearsLived } = lifeClock({ birthDate, lifespanYears }, today);
+  const years = useMemo(
+    () => lifeYears({ birthDate, lifespanYears }, weeksLived),
+    [birthDate, lifespanYears, weeksLived],
+  );
+  const practised = usePractisedWeeks(birthDate, { from: birthDate, to: today });
+  const gridHeight = useRef(1);
+
+  const openYear = (age: number) =>
+    navigation.navigate('LifeYear', { age: String(Math.min(age, yearsLived)) });
+  const openTouchedYear = ({ nativeEvent }: GestureResponderEvent) =>
+    openYear(ageAt(years, nativeEvent.locationY / gridHeight.current));
+
+  const legend = [
+    { name: 'Lived', backgroundColor: accent, opacity: LIVED_OPACITY },
+    { name: 'With practice', backgroundColor: accent },
+    { name: 'This week', backgroundColor: amber },
+  ];
+
+  return (
+    <Card style={styles.card}>
+      <Text variant="serifHeading" level={2}>
+        {formatCount(weeksLived, 'week')} so far
+      </Text>
+      <Row wrap style={styles.legend}>
+        {legend.map(({ name, ...look }) => (
+          <Row key={name} style={styles.key}>
+            <View style={[styles.tile, look]} />
+            <Text variant="small" color="muted">
+              {name}
+            </Text>
+          </Row>
+        ))}
+      </Row>
+      {/* A short cut for fingers. The button below leads to every year too. */}
+      <View
+        onLayout={({ nativeEvent }) => (gridHeight.current = nativeEvent.layout.height)}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={openTouchedYear}
+        style={styles.grid}
+      >
+        <WeekGrid years={years} thisWeek={weeksLived} practised={practised ?? NO_WEEKS} />
+      </View>
+      <Button label="Revisit a week" kind="outlined" onPress={() => openYear(yearsLived)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md },
+  legend: { columnGap: space.lg, marginTop: -space.sm },
+  key: { gap: 6 },
+  tile: { width: 10, height: 10, borderRadius: 3 },
+  grid: { marginRight: -space.sm, pointerEvents: 'box-only' },
+});
