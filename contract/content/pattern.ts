@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import { itemFields, wording } from './item';
 
-const seconds = z.number().int().min(0).max(12);
+const seconds = z.number().int().min(0).max(12, 'Use 12 seconds or fewer.');
 
 export const patternSchema = z.object({
   ...itemFields,
@@ -11,7 +11,7 @@ export const patternSchema = z.object({
   hold1: seconds,
   exhale: seconds.min(1, 'A pattern needs an exhale of at least 1 second.'),
   hold2: seconds,
-  cycles: z.number().int().min(1).max(99),
+  cycles: z.number().int().min(1, 'Use at least 1 cycle.').max(99, 'Use 99 cycles or fewer.'),
 });
 
 export type BreathPattern = z.infer<typeof patternSchema>;

@@ -3,16 +3,39 @@ import type { Routes } from './route';
 
 export type PracticeParams = {
   Breathe: undefined;
+  BreathSession: { id: string };
+  /** Without an id, a new pattern. */
+  PatternForm: { id?: string } | undefined;
   Exercises: undefined;
+  Exercise: { id: string };
+  /** `morning` or `evening`. */
+  Routine: { id: string };
 };
 
+// An area's screens load as one piece, because whatever two pieces share is loaded at start-up.
+const breatheScreen = (name: keyof typeof import('../../screens/Breathe')) =>
+  lazyScreen(async () => ({ default: (await import('../../screens/Breathe'))[name] }));
+
+const exercisesScreen = (name: keyof typeof import('../../screens/Exercises')) =>
+  lazyScreen(async () => ({ default: (await import('../../screens/Exercises'))[name] }));
+
 export const practiceRoutes: Routes<PracticeParams> = {
-  Breathe: {
-    path: 'breathe',
-    screen: lazyScreen(() => import('../../screens/Breathe/BreatheScreen')),
+  Breathe: { path: 'breathe', screen: breatheScreen('BreatheScreen') },
+  BreathSession: { path: 'breathe/:id', screen: breatheScreen('SessionScreen'), enters: 'fade' },
+  PatternForm: {
+    path: 'pattern/:id?',
+    screen: breatheScreen('PatternFormScreen'),
+    enters: 'slide_from_bottom',
   },
-  Exercises: {
-    path: 'exercises',
-    screen: lazyScreen(() => import('../../screens/Exercises/ExercisesScreen')),
+  Exercises: { path: 'exercises', screen: exercisesScreen('ExercisesScreen') },
+  Exercise: {
+    path: 'exercises/:id',
+    screen: exercisesScreen('ExerciseScreen'),
+    enters: 'slide_from_bottom',
+  },
+  Routine: {
+    path: 'routine/:id',
+    screen: exercisesScreen('RoutineScreen'),
+    enters: 'slide_from_bottom',
   },
 };

@@ -1,6 +1,68 @@
-// SLOT
+import { useNavigation } from '@react-navigation/native';
+import { PracticeCard } from '../../components/domain/PracticeCard';
+import { IconTile } from '../../components/ui/Icon';
 import { Screen } from '../../components/ui/Screen';
+import { Section } from '../../components/ui/Section';
+import { useStores } from '../../contexts/stores';
+import { EXERCISES } from '../../data/exercises';
+import { ROUTINES } from '../../data/routines';
+import { useContent } from '../../hooks/useContent';
+import { usePlan } from '../../hooks/usePlan';
+import { useRoutineEntry } from '../../hooks/useRoutineEntry';
+import { useSelect } from '../../hooks/useSelect';
+import { ROUTINE_IDS, sittingToResume, type RoutineId } from '../../rules/routines';
+import { exerciseIcon } from './exerciseIcon';
 
-export default function ExercisesScreen() {
-  return <Screen title="Exercises">{null}</Screen>;
+const IN_PROGRESS = 'In progress';
+
+function RoutineChoice({ id, begun }: { id: RoutineId; begun: boolean }) {
+  const { navigate } = useNavigation();
+  const { title, summary, icon } = ROUTINES[id];
+  const entry = useRoutineEntry(id);
+  return (
+    <PracticeCard
+      title={title}
+      detail={summary}
+      picture={<IconTile name={icon} tone="amber" />}
+      status={begun ? IN_PROGRESS : entry && 'Done today'}
+      onPress={() => navigate('Routine', { id })}
+    />
+  );
+}
+
+export function ExercisesScreen() {
+  const { navigate } = useNavigation();
+  const { exercises, calendar } = useStores();
+  const offered = useContent('exercises', EXERCISES);
+  const sittings = useSelect(exercises.sittings, (view) => view.all());
+  const now = useSelect(calendar);
+  const plan = usePlan();
+  const isBegun = (id: string) => sittingToResume(sittings, id, now) !== undefined;
+
+  return (
+    <Screen title="Exercises" subtitle="Think one thing through, a step at a time.">
+      <Section title="When you need one">
+        {offered.map((exercise) => {
+          const { id, title, summary } = exercise;
+          const locked = plan.isLocked(exercise) && !isBegun(id);
+          return (
+            <PracticeCard
+              key={id}
+              title={title}
+              detail={summary}
+              picture={<IconTile name={exerciseIcon(id)} />}
+              status={isBegun(id) ? IN_PROGRESS : undefined}
+              locked={locked}
+              onPress={() => (locked ? navigate('Paywall') : navigate('Exercise', { id }))}
+            />
+          );
+        })}
+      </Section>
+      <Section title="Every day">
+        {ROUTINE_IDS.map((id) => (
+          <RoutineChoice key={id} id={id} begun={isBegun(id)} />
+        ))}
+      </Section>
+    </Screen>
+  );
 }

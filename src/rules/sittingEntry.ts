@@ -1,0 +1,67 @@
+import { ENTRY_BODY_LIMIT, newEntry } from './records/entry';
+import {
+  hasAnswers,
+  isAnswered,
+  SIDE_NAMES,
+  SIDES,
+  type Item,
+  type Sitting,
+  type Step,
+} from './sitting';
+import { splitText } from './text';
+
+const bullet = ({ text, task }: Omit<Item, 'id'>) => `• ${text}${task ? ` (task: ${task})` : ''}`;
+
+/** A step's answer as plain text. */
+export function answerOf({ kind, text, items }: Step): string {
+  const typed = text.trim();
+  if (kind !== 'list') return typed;
+  const unsorted = [...items.filter((item) => !item.side), ...(typed ? [{ text: typed }] : [])];
+  const piles = SIDES.map((side) => {
+    const pile = items.filter((item) => item.side === side).map(bullet);
+    return pile.length > 0 ? [`${SIDE_NAMES[side]}:`, ...pile] : [];
+  });
+  return [unsorted.map(bullet), ...piles].flat().join('\n');
+}
+
+/** Each question that was answered, with its answer beneath. */
+export const bodyOf = (sitting: Sitting) =>
+  sitting.steps
+    .filter(isAnswered)
+    .map((step) => `${step.prompt}\n${answerOf(step)}`)
+    .join('\n\n');
+
+/** One entry, or several where the answers don't fit in one. Asking again gives the same ids. */
+export function entriesOf(sitting: Sitting) {
+  if (!hasAnswers(sitting)) return [];
+  const { id, exerciseId, title, mood, day, finishedAt, updatedAt } = sitting;
+  const writtenAt = Date.parse(finishedAt ?? updatedAt);
+  return splitText(bodyOf(sitting), ENTRY_BODY_LIMIT).map((body, part) =>
+    newEntry(
+      {
+        ...(part === 0
+          ? { id, title, mood }
+          : { id: `${id}-${part + 1}`, title: `${title}, part ${part + 1}` }),
+        type: 'exercise',
+        exerciseId,
+        body,
+        day,
+      },
+      new Date(writtenAt + part),
+    ),
+  );
+}
+
+/** A body taken apart again at its questions. Whatever the user added or changed since is kept. */
+export function sectionsOf(body: string, steps: readonly { prompt: string }[]) {
+  let current: { prompt?: string; lines: string[] } = { lines: [] };
+  const sections = [current];
+  for (const line of body.split('\n')) {
+    if (steps.some(({ prompt }) => prompt === line))
+      sections.push((current = { prompt: line, lines: [] }));
+    else current.lines.push(line);
+  }
+  return sections
+    .map(({ prompt, lines }) => ({ prompt, answer: lines.join('\n').trim() }))
+    .filter(({ answer }) => answer !== '');
+}

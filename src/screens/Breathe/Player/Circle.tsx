@@ -1,0 +1,89 @@
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { useTheme } from '../../../contexts/theme';
+import { FULLNESS, type Breath } from '../../../rules/breathing';
+import { radius, space } from '../../../theme/tokens';
+
+const LARGEST = 380;
+const SHARE_OF_HEIGHT = 0.36;
+
+// From the halo inwards: each disc's size with empty and with full lungs. The halo opens furthest.
+const DISCS = [
+  { empty: 0.62, full: 1, opacity: 0.07 },
+  { empty: 0.52, full: 0.84, opacity: 0.1 },
+  { empty: 0.42, full: 0.66, opacity: 0.14 },
+];
+
+function Disc({
+  fullness,
+  empty,
+  full,
+  opacity,
+}: (typeof DISCS)[number] & { fullness: SharedValue<number> }) {
+  const { palette, reducedMotion } = useTheme();
+  const breathing = useAnimatedStyle(() => {
+    const eased = (1 - Math.cos(Math.PI * fullness.get())) / 2;
+    // Without motion, the circle keeps its size and deepens in colour instead.
+    return reducedMotion
+      ? { opacity: opacity * (0.4 + 0.8 * eased), transform: [{ scale: full }] }
+      : { opacity, transform: [{ scale: empty + (full - empty) * eased }] };
+  });
+  return (
+    <Animated.View
+      testID="breath-disc"
+      style={[styles.round, { backgroundColor: palette.colors.accent }, breathing]}
+    />
+  );
+}
+
+interface Props {
+  breath: Breath | null;
+  moving: boolean;
+  children: ReactNode;
+}
+
+/** The circle in its halo. React sets it going once a phase, and Reanimated draws the frames. */
+export function Circle({ breath, moving, children }: Props) {
+  const { accent } = useTheme().palette.colors;
+  const { width, height } = useWindowDimensions();
+  const size = Math.min(LARGEST, width - 2 * space.gutter, height * SHARE_OF_HEIGHT);
+  const fullness = useSharedValue(0);
+
+  const follow = useEffectEvent(() => {
+    if (!breath) return;
+    fullness.set(breath.fullness);
+    if (!moving) return;
+    fullness.set(
+      withTiming(FULLNESS[breath.phase].to, {
+        duration: breath.phaseMsLeft,
+        easing: Easing.linear,
+        reduceMotion: ReduceMotion.Never,
+      }),
+    );
+  });
+  useEffect(() => follow(), [breath?.cycle, breath?.phase, moving]);
+
+  return (
+    <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
+      <View style={[styles.round, styles.rim, { borderColor: accent }]} />
+      {DISCS.map((disc) => (
+        <Disc key={disc.full} fullness={fullness} {...disc} />
+      ))}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center' },
+  round: { position: 'absolute', width: '100%', height: '100%', borderRadius: radius.pill },
+  rim: { borderWidth: 1, opacity: 0.2 },
+});

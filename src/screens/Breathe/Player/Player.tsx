@@ -1,0 +1,91 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { StyleSheet } from 'react-native';
+import { SceneSound } from '../../../components/domain/SceneSound';
+import { Icon } from '../../../components/ui/Icon';
+import { Column, Row } from '../../../components/ui/Layout';
+import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { Text } from '../../../components/ui/Text';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { sessionSeconds } from '../../../rules/breathing';
+import type { BreathSession } from '../useBreathSession';
+import { Circle } from './Circle';
+import { Cues } from './Cues';
+
+const LABELS = {
+  ready: 'Settle in',
+  paused: 'Paused',
+  inhale: 'Inhale',
+  hold1: 'Hold',
+  exhale: 'Exhale',
+  hold2: 'Hold',
+  end: 'Finished',
+};
+
+function StayAwake() {
+  // A browser may refuse the wake lock, and there is then nothing to let go of.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+export function Player({
+  session: { rhythm, breath, status, activeMs },
+}: {
+  session: BreathSession;
+}) {
+  const running = status === 'running';
+  const waiting = status === 'ready' || status === 'paused';
+  const cue = breath?.phase ?? 'end';
+  const label = LABELS[waiting ? status : cue];
+  useAnnouncement(status === 'ready' ? undefined : label);
+
+  return (
+    <>
+      {running && <StayAwake />}
+      <Column gap="card" style={styles.stage}>
+        <Circle breath={breath} moving={running}>
+          {running && breath ? (
+            <Text variant="figure">{Math.ceil(breath.phaseMsLeft / 1000)}</Text>
+          ) : (
+            <Icon
+              name={status === 'paused' ? 'pause-outline' : 'leaf-outline'}
+              size={36}
+              color="accent"
+            />
+          )}
+        </Circle>
+        <Column gap="xs" style={styles.words}>
+          <Text variant="title" centered role="status" testID="breath-phase">
+            {label}
+          </Text>
+          {status === 'ready' ? (
+            <Text variant="small" color="muted" centered>
+              Breathe gently. If you feel dizzy, stop and breathe as usual.
+            </Text>
+          ) : (
+            <Column gap="md" style={styles.progress}>
+              <Text variant="small" color="muted" centered>
+                Cycle {breath?.cycle ?? rhythm.cycles} of {rhythm.cycles}
+              </Text>
+              <ProgressBar
+                label="Session"
+                share={Math.min(1, activeMs / 1000 / sessionSeconds(rhythm))}
+              />
+            </Column>
+          )}
+        </Column>
+      </Column>
+      <Row wrap style={styles.controls}>
+        <Cues cue={waiting ? null : cue} />
+        <SceneSound playing={running} />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  // Tall enough for either state, so that the circle stays put as the session starts.
+  words: { alignItems: 'center', minHeight: 84, maxWidth: 240 },
+  progress: { minWidth: 132 },
+  controls: { justifyContent: 'center' },
+});

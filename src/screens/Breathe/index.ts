@@ -1,0 +1,3 @@
+export { BreatheScreen } from './BreatheScreen';
+export { PatternFormScreen } from './PatternFormScreen';
+export { SessionScreen } from './SessionScreen';

@@ -1,0 +1,3 @@
+export { ExerciseScreen } from './ExerciseScreen';
+export { ExercisesScreen } from './ExercisesScreen';
+export { RoutineScreen } from './RoutineScreen';
