@@ -1,4 +1,4 @@
-import { goal, habit, marked } from '../../test/planRecords';
+import { everyDay, goal, habit, marked } from '../../test/planRecords';
 import { FULL, tour } from '../support/tour';
 
 const [walk] = FULL.habits;
@@ -10,10 +10,11 @@ const records = {
     { ...walk, reminderTime: '07:30' },
     ...FULL.habits.slice(2, 4),
     habit('Write down three things that were within my control', '2025-06-12'),
-    habit('Swim', '2025-01-01', { archived: true }),
+    habit('Swim', '2025-05-20', { archived: true, updatedAt: '2025-06-09T08:00:00.000Z' }),
   ],
   checks: [
     ...FULL.checks.filter(({ habitId, date }) => habitId !== walk.id || !RESTED.includes(date)),
+    ...marked('swim', everyDay('2025-05-22', '2025-06-07')),
     ...marked(walk.id, RESTED, 'rest'),
   ],
   goals: [...FULL.goals, goal('Sail', { status: 'dropped' })],

@@ -7,11 +7,15 @@ type Weekdays = Habit['days'];
 const areSame = (some: Weekdays, others: Weekdays) =>
   EVERY_WEEKDAY.every((weekday) => some.includes(weekday) === others.includes(weekday));
 
-function weekdaysOn({ pastSchedules, archived, days }: Habit, day: Day): Weekdays {
-  const past = pastSchedules.find(({ until }) => day < until);
-  // Archiving closes the last schedule. A habit that was imported as archived has none closed.
-  return past?.days ?? (archived && pastSchedules.length > 0 ? [] : days);
-}
+// Archiving closes a schedule. For a habit imported as archived, its last change has to stand in.
+const closedSchedules = ({ pastSchedules, archived, days, updatedAt }: Habit) =>
+  archived && pastSchedules.length === 0
+    ? [{ until: updatedAt.slice(0, 10) as Day, days }]
+    : pastSchedules;
+
+const weekdaysOn = (habit: Habit, day: Day): Weekdays =>
+  closedSchedules(habit).find(({ until }) => day < until)?.days ??
+  (habit.archived ? [] : habit.days);
 
 /** Whether the habit was due on a day, by the weekdays that it had then. */
 export const isScheduled = (habit: Habit, day: Day) =>
@@ -20,7 +24,7 @@ export const isScheduled = (habit: Habit, day: Day) =>
 /** The schedules that keep every day before `from` as it was, once `next` takes over. */
 function schedulesBefore(habit: Habit, from: Day, next: Weekdays) {
   const days = weekdaysOn(habit, addDays(from, -1));
-  const earlier = habit.pastSchedules.filter(({ until }) => until < from);
+  const earlier = closedSchedules(habit).filter(({ until }) => until < from);
   return areSame(days, next) ? earlier : [...earlier, { until: from, days }];
 }
 

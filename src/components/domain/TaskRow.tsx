@@ -36,23 +36,11 @@ export const TaskRow = memo(function TaskRow({
   return (
     <View style={styles.row}>
       <Touchable
-        role="checkbox"
-        aria-label={task.title}
-        aria-checked={task.done}
-        testID="task-check"
-        onPress={() => onToggle(task)}
-        style={styles.check}
-      >
-        <CheckMark checked={task.done} />
-      </Touchable>
-      <Touchable
         accessibilityHint="Edits the task"
         onPress={() => navigation.navigate('Task', { id: task.id })}
         style={styles.words}
       >
-        <Text color={task.done ? 'muted' : 'text'} style={task.done && styles.struck}>
-          {task.title}
-        </Text>
+        <Text color={task.done ? 'muted' : 'text'}>{task.title}</Text>
         {!!(timing ?? goal) && (
           <Text variant="small" color="muted" numberOfLines={2}>
             <Text variant="small" color={isOverdue(task, today) ? 'amberText' : 'muted'}>
@@ -61,6 +49,16 @@ export const TaskRow = memo(function TaskRow({
             {timing && goal ? ` · ${goal}` : goal}
           </Text>
         )}
+      </Touchable>
+      <Touchable
+        role="checkbox"
+        aria-label={task.title}
+        aria-checked={task.done}
+        testID="task-check"
+        onPress={() => onToggle(task)}
+        style={styles.check}
+      >
+        <CheckMark checked={task.done} />
       </Touchable>
     </View>
   );
@@ -86,19 +84,12 @@ export function TaskList({
 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', minHeight: 60, borderTopWidth: 1, borderTopColor: colors.hairline },
-  // Lines the circle and the words up with a `ListRow`'s icon and title.
-  check: {
-    justifyContent: 'center',
-    paddingLeft: space.card,
-    paddingRight: space.lg,
-    outlineOffset: -3,
-  },
+  check: { justifyContent: 'center', paddingHorizontal: space.lg, outlineOffset: -3 },
   words: {
     flex: 1,
     justifyContent: 'center',
     paddingVertical: space.md,
-    paddingRight: space.lg,
+    paddingLeft: space.lg,
     outlineOffset: -3,
   },
-  struck: { textDecorationLine: 'line-through' },
 }));

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Banner } from '../../components/ui/Banner';
 import { ListRow, RowGroup } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
 import { useStores } from '../../contexts/stores';
@@ -6,46 +7,37 @@ import { useAction } from '../../hooks/useAction';
 import type { Goal } from '../../rules/records/goal';
 import type { FateOfTasks } from '../../stores/goals';
 import { DeleteGoalSheet } from './DeleteGoalSheet';
-import { STATUS_LOOKS } from './statusLooks';
+import { ENDINGS, type Ending } from './endings';
 
-const ENDINGS = [
-  {
-    status: 'achieved',
-    confirmation: 'Achieved, and added to Mementos',
-    row: { title: 'Mark as achieved', detail: 'It joins your Mementos' },
-  },
-  {
-    status: 'dropped',
-    confirmation: 'Goal dropped',
-    row: { title: 'Drop goal', detail: 'You can reopen it at any time' },
-  },
-] as const;
+export function EndedBanner({ id, status }: { id: string; status: Ending }) {
+  const { goals } = useStores();
+  const reopen = useAction(() => goals.setStatus(id, 'active'));
+  const { look, afterwards } = ENDINGS[status];
+  return (
+    <Banner {...look} message={afterwards} action={{ label: 'Reopen goal', onPress: reopen.run }} />
+  );
+}
 
-const REOPENING = {
-  status: 'active',
-  confirmation: 'Goal reopened',
-  row: { title: 'Reopen goal', detail: 'Take it up again' },
-} as const;
+function EndingRow({ id, status }: { id: string; status: Ending }) {
+  const { goals, notices } = useStores();
+  const { look, offer, confirmation } = ENDINGS[status];
+  const end = useAction(async () => {
+    if ((await goals.setStatus(id, status)) === 'saved') notices.show(confirmation);
+  });
+  return <ListRow {...look} {...offer} trailing={false} onPress={end.run} />;
+}
 
 export function GoalActions({ goal, onDelete }: { goal: Goal; onDelete(fate: FateOfTasks): void }) {
-  const { goals, notices } = useStores();
   const [asking, setAsking] = useState(false);
-  const change = useAction(async (status: Goal['status'], confirmation: string) => {
-    if ((await goals.setStatus(goal.id, status)) === 'saved') notices.show(confirmation);
-  });
-
   return (
     <Section title="This goal">
       <RowGroup>
-        {(goal.status === 'active' ? ENDINGS : [REOPENING]).map(({ status, confirmation, row }) => (
-          <ListRow
-            key={status}
-            {...row}
-            {...STATUS_LOOKS[status]}
-            trailing={false}
-            onPress={() => change.run(status, confirmation)}
-          />
-        ))}
+        {goal.status === 'active' && (
+          <>
+            <EndingRow id={goal.id} status="achieved" />
+            <EndingRow id={goal.id} status="dropped" />
+          </>
+        )}
         <ListRow
           icon="trash-outline"
           tone="danger"

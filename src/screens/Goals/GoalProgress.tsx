@@ -8,26 +8,25 @@ import { progressOf } from '../../rules/tasks';
 
 export function GoalProgress({ goalId }: { goalId: string }) {
   const tasks = useGoalTasks(goalId);
-  if (!tasks?.length) {
-    return (
-      <Text variant="small" color="muted">
-        {tasks ? 'No tasks yet' : 'Counting…'}
-      </Text>
-    );
-  }
+  const { done, total } = progressOf(tasks ?? []);
+  const percent = percentDone({ done, total });
+  const count =
+    total > 0 ? `${formatNumber(done)} of ${formatCount(total, 'task')} done` : 'No tasks yet';
 
-  const progress = progressOf(tasks);
-  const percent = percentDone(progress);
   return (
     <Column gap="sm">
-      <ProgressBar label="Progress" share={percent / 100} />
+      <Column aria-hidden={total === 0}>
+        <ProgressBar label="Progress" share={percent / 100} />
+      </Column>
       <Row spread wrap>
         <Text variant="small" color="muted">
-          {formatNumber(progress.done)} of {formatCount(progress.total, 'task')} done
+          {tasks ? count : 'Counting…'}
         </Text>
-        <Text variant="label" color="accent">
-          {percent}%
-        </Text>
+        {total > 0 && (
+          <Text variant="label" color="accent">
+            {percent}%
+          </Text>
+        )}
       </Row>
     </Column>
   );

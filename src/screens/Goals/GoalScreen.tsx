@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { GoneScreen } from '../../components/domain/DeadEnds';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { Badge } from '../../components/ui/Chip';
-import { Column, Row } from '../../components/ui/Layout';
+import { Column } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useStores } from '../../contexts/stores';
@@ -15,10 +14,9 @@ import { useToday } from '../../hooks/useToday';
 import { describeStanding } from '../../rules/tasks';
 import type { FateOfTasks } from '../../stores/goals';
 import { WaitingScreen } from '../Plan/WaitingScreen';
-import { GoalActions } from './GoalActions';
+import { EndedBanner, GoalActions } from './GoalActions';
 import { GoalProgress } from './GoalProgress';
 import { GoalTasks } from './GoalTasks';
-import { STATUS_LOOKS } from './statusLooks';
 
 export default function GoalScreen() {
   const { id } = useParams<'Goal'>();
@@ -32,12 +30,10 @@ export default function GoalScreen() {
   if (remove.busy) return <WaitingScreen label="Deleting" />;
   if (!goal) return <GoneScreen what="goal" />;
 
-  const standing = describeStanding(goal, today);
-  const active = goal.status === 'active';
   return (
     <Screen
       title={goal.title}
-      subtitle={active ? standing : undefined}
+      subtitle={describeStanding(goal, today)}
       actions={
         <Button
           label="Edit goal"
@@ -47,11 +43,7 @@ export default function GoalScreen() {
         />
       }
     >
-      {!active && !!standing && (
-        <Row>
-          <Badge label={standing} {...STATUS_LOOKS[goal.status]} />
-        </Row>
-      )}
+      {goal.status !== 'active' && <EndedBanner id={id} status={goal.status} />}
       <Card>
         <Column gap="lg">
           {!!goal.why && <Text variant="aside">{goal.why}</Text>}

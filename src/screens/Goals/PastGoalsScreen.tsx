@@ -8,7 +8,7 @@ import { useSelect } from '../../hooks/useSelect';
 import { useToday } from '../../hooks/useToday';
 import { lastEndedFirst } from '../../rules/planOrder';
 import { describeStanding } from '../../rules/tasks';
-import { STATUS_LOOKS } from './statusLooks';
+import { ENDINGS } from './endings';
 
 export default function PastGoalsScreen() {
   const { navigate } = useNavigation();
@@ -31,7 +31,7 @@ export default function PastGoalsScreen() {
             {shown.map((goal) => (
               <ListRow
                 key={goal.id}
-                {...STATUS_LOOKS[goal.status]}
+                {...(goal.status !== 'active' && ENDINGS[goal.status].look)}
                 title={goal.title}
                 detail={describeStanding(goal, today)}
                 onPress={() => navigate('Goal', { id: goal.id })}

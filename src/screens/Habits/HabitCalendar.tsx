@@ -6,6 +6,7 @@ import { Chip } from '../../components/ui/Chip';
 import { Column, Row } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
 import { useStores } from '../../contexts/stores';
+import { useColors } from '../../contexts/theme';
 import { useHabitFigure } from '../../hooks/useHabits';
 import { useToday } from '../../hooks/useToday';
 import { addDays, addMonths, daysBetween, startOfMonth, type Day } from '../../rules/days';
@@ -15,8 +16,8 @@ import { space, TOUCH } from '../../theme/tokens';
 
 const LOOKS: Record<DayState, DayLook> = {
   done: { fill: 'solid', says: 'done' },
-  extra: { fill: 'accent', says: 'done, though not due' },
-  rest: { fill: 'amber', says: 'rest day' },
+  extra: { fill: 'solid', says: 'done, though not due' },
+  rest: { fill: 'accent', says: 'rest day' },
   missed: { fill: 'muted', says: 'not done' },
   open: { says: 'still open' },
   free: { says: 'not due' },
@@ -29,6 +30,7 @@ const MARKS = [
 
 export function HabitCalendar({ habit }: { habit: Habit }) {
   const { habits, activity } = useStores();
+  const { accent } = useColors();
   const today = useToday();
   const [month, setMonth] = useState(() => startOfMonth(today));
   const [mark, setMark] = useState<'done' | 'rest'>('done');
@@ -39,7 +41,7 @@ export function HabitCalendar({ habit }: { habit: Habit }) {
 
   function lookOf(day: Day) {
     const state = stateOf(day);
-    return state ? LOOKS[state] : {};
+    return state ? { ...LOOKS[state], dot: state === 'rest' ? accent : undefined } : {};
   }
 
   function toggle(day: Day) {
@@ -55,7 +57,7 @@ export function HabitCalendar({ habit }: { habit: Habit }) {
       <Column style={styles.marks}>
         <Row spread wrap>
           <Text variant="small" color="muted">
-            Tap a day to mark it
+            Tap a day to mark it as
           </Text>
           <Row role="radiogroup" aria-label="Mark days as">
             {MARKS.map(({ value, label }) => (

@@ -38,7 +38,7 @@ export function HabitCard({ habit }: { habit: Habit }) {
         onPress={() => navigation.navigate('Habit', { id: habit.id })}
         style={styles.card}
       >
-        <Row gap="md" style={checkable && styles.besideCheck}>
+        <Row gap="md" style={[styles.heading, checkable && styles.besideCheck]}>
           {!largeText && <IconTile name={habitIcon(habit)} />}
           <Column fill>
             <Text variant="strong">{habit.name}</Text>
@@ -61,7 +61,8 @@ export function HabitCard({ habit }: { habit: Habit }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.lg },
-  besideCheck: { paddingRight: space.section },
+  heading: { alignItems: 'flex-start' },
+  besideCheck: { paddingRight: CHECK_TARGET - space.md },
   check: {
     position: 'absolute',
     top: space.lg,

@@ -34,7 +34,7 @@ function HabitForm({ stored }: { stored?: Habit }) {
         {...form.field('name')}
       />
       <WeekdaysField
-        hint={stored && 'A change applies from today. Past days stay as they were.'}
+        hint={stored && 'A change applies from today, not to past days.'}
         {...form.field('days')}
       />
       <ReminderField label="Reminder" {...form.field('reminderTime')} />

@@ -53,6 +53,7 @@ function HabitDetail({ habit, onDelete }: { habit: Habit; onDelete(): void }) {
     >
       {archived && (
         <Banner
+          tone="accent"
           icon="archive-outline"
           message="This habit is archived. Its history is kept, and no day counts against it."
           action={{

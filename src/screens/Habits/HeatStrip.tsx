@@ -7,7 +7,7 @@ import type { Colors } from '../../theme/palettes';
 
 const TILE = { size: 8, gap: 2, radius: 2.5 };
 // On the same pitch, so a day that was not due differs from a miss in size as well as colour.
-const DOT = { size: 3, gap: 7, radius: 1.5 };
+const DOT = { size: 4, gap: 6, radius: 2 };
 const WIDTH = tilesExtent(RECENT_DAYS, TILE);
 
 const LAYERS: { shows: DayState[]; color: keyof Colors; shape: typeof TILE }[] = [
