@@ -3,16 +3,24 @@ import type { Routes } from './route';
 
 export type LibraryParams = {
   Library: undefined;
+  LibrarySearch: undefined;
+  Book: { bookId: string };
+  /** Opens at the saved position, or at the character `at` with the words of `find` marked. */
+  Reader: { bookId: string; chapterId: string; at?: number | string; find?: string };
+  /** `quoteId` names a daily quote or a saved one, whose words are then marked. */
   Passage: { bookId: string; reference: string; quoteId?: string };
 };
 
+// One chunk for them all: what separate chunks share would load at start-up.
+const screen = (name: keyof LibraryParams) =>
+  lazyScreen(async () => ({
+    default: (await import('../../screens/Library/libraryScreens')).screens[name],
+  }));
+
 export const libraryRoutes: Routes<LibraryParams> = {
-  Library: {
-    path: 'library',
-    screen: lazyScreen(() => import('../../screens/Library/LibraryScreen')),
-  },
-  Passage: {
-    path: 'passage/:bookId/:reference',
-    screen: lazyScreen(() => import('../../screens/Library/PassageScreen')),
-  },
+  Library: { path: 'library', screen: screen('Library') },
+  LibrarySearch: { path: 'library/search', screen: screen('LibrarySearch'), enters: 'fade' },
+  Book: { path: 'book/:bookId', screen: screen('Book') },
+  Reader: { path: 'book/:bookId/:chapterId', screen: screen('Reader') },
+  Passage: { path: 'passage/:bookId/:reference', screen: screen('Passage') },
 };
