@@ -1,20 +1,21 @@
+import type * as Screens from '../../screens/Journal/stackScreens';
 import { lazyScreen } from '../lazyScreen';
 import type { Routes } from './route';
 
 export type JournalParams = {
-  NewEntry: undefined;
+  /** The editor adds `id` once there is something to find again after a reload. */
+  NewEntry: { id?: string; promptId?: string; day?: string } | undefined;
   Entry: { id: string };
+  Prompts: { day?: string } | undefined;
+  RecentlyDeleted: undefined;
 };
 
+const screen = (name: keyof typeof Screens) =>
+  lazyScreen(async () => ({ default: (await import('../../screens/Journal/stackScreens'))[name] }));
+
 export const journalRoutes: Routes<JournalParams> = {
-  NewEntry: {
-    path: 'journal/new',
-    screen: lazyScreen(() => import('../../screens/Journal/NewEntryScreen')),
-    enters: 'slide_from_bottom',
-  },
-  Entry: {
-    path: 'journal/:id',
-    screen: lazyScreen(() => import('../../screens/Journal/EntryScreen')),
-    enters: 'slide_from_bottom',
-  },
+  NewEntry: { path: 'journal/new', screen: screen('NewEntryScreen'), enters: 'slide_from_bottom' },
+  Prompts: { path: 'journal/prompts', screen: screen('PromptsScreen') },
+  RecentlyDeleted: { path: 'journal/deleted', screen: screen('RecentlyDeletedScreen') },
+  Entry: { path: 'journal/:id', screen: screen('EntryScreen'), enters: 'slide_from_bottom' },
 };

@@ -1,6 +1,7 @@
-// SLOT
-import { Screen } from '../../components/ui/Screen';
+import { GoneScreen } from '../../components/domain/DeadEnds';
+import { useParams } from '../../hooks/useParams';
+import { EntryOpener } from './Editor/EntryOpener';
 
-export default function EntryScreen() {
-  return <Screen title="Entry">{null}</Screen>;
+export function EntryScreen() {
+  return <EntryOpener link={useParams<'Entry'>()} deadEnd={<GoneScreen what="entry" />} />;
 }

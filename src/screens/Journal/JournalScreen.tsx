@@ -1,6 +1,70 @@
-// SLOT
-import { TabScreen } from '../../components/ui/Screen';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Loading } from '../../components/ui/EmptyState';
+import { Page, pageContent } from '../../components/ui/Page';
+import { Text } from '../../components/ui/Text';
+import { startOfMonth, type Day } from '../../rules/days';
+import { formatDay } from '../../rules/format';
+import type { Entry } from '../../rules/records/entry';
+import { space } from '../../theme/tokens';
+import { EntryCard } from './EntryCard';
+import { JournalHeader } from './JournalHeader';
+import { NewChooser } from './NewChooser';
+import { NothingFound } from './NothingFound';
+import { useBrowsing } from './useBrowsing';
+
+/** An entry, or the first day of a month for that month's heading. */
+type Item = Entry | Day;
+
+const underMonths = (entries: Entry[]): Item[] => [
+  ...new Set(entries.flatMap((entry) => [startOfMonth(entry.day), entry])),
+];
+
+// Holding a row in place would push the search field away as the results change.
+const FROM_THE_TOP = { disabled: true };
 
 export default function JournalScreen() {
-  return <TabScreen title="Journal">{null}</TabScreen>;
+  const browsing = useBrowsing();
+  const { found, words, calendar } = browsing;
+  const items = useMemo(() => underMonths(found.entries), [found]);
+  const [choosing, setChoosing] = useState(false);
+  const list = useRef<FlashListRef<Item>>(null);
+  const shared = { browsing, onNew: () => setChoosing(true) };
+  useScrollToTop(list);
+
+  return (
+    <Page fixed>
+      <FlashList
+        ref={list}
+        data={items}
+        keyExtractor={(item) => (typeof item === 'string' ? item : `entry/${item.id}`)}
+        getItemType={(item) => typeof item}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <Text variant="caption" color="muted" level={2} style={styles.month}>
+              {formatDay(item, 'monthAndYear')}
+            </Text>
+          ) : (
+            <EntryCard entry={item} words={words} />
+          )
+        }
+        ListHeaderComponent={<JournalHeader {...shared} />}
+        ListEmptyComponent={found.rest === 'none' ? <NothingFound {...shared} /> : null}
+        ListFooterComponent={found.rest === 'loading' ? <Loading label="Loading entries" /> : null}
+        onEndReached={browsing.showMore}
+        onEndReachedThreshold={2}
+        maintainVisibleContentPosition={FROM_THE_TOP}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {choosing && <NewChooser day={calendar?.day} onClose={() => setChoosing(false)} />}
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { ...pageContent, flexGrow: 1 },
+  month: { marginLeft: space.xs, paddingTop: space.card, paddingBottom: space.md },
+});
