@@ -6,7 +6,7 @@ import { formatCount } from '../rules/format';
 export type ApiFailure = ErrorCode | 'unreachable' | 'late';
 
 const FOR_THE_USER: Partial<Record<ApiFailure, string>> = {
-  unreachable: "Hodie couldn't reach the server. Check your connection.",
+  unreachable: "The server couldn't be reached.",
   unavailable: 'The server is away for the moment.',
   late: 'The answer took too long.',
   model_late: 'The answer took too long.',

@@ -1,3 +1,4 @@
+import HelpScreen from '../../screens/Chat/HelpScreen';
 import { lazyScreen } from '../lazyScreen';
 import type { Routes } from './route';
 
@@ -11,7 +12,8 @@ export type CompanionParams = {
 
 export const companionRoutes: Routes<CompanionParams> = {
   Chat: { path: 'chat', screen: lazyScreen(() => import('../../screens/Chat/ChatScreen')) },
-  Help: { path: 'help', screen: lazyScreen(() => import('../../screens/Chat/HelpScreen')) },
+  // Part of start-up, so that a browser that has just gone offline still opens it.
+  Help: { path: 'help', screen: lazyScreen(async () => ({ default: HelpScreen })), always: true },
   SignIn: {
     path: 'sign-in',
     screen: lazyScreen(() => import('../../screens/Account/SignInScreen')),

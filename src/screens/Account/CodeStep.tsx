@@ -48,7 +48,7 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
     <Screen
       closes
       title="Check your email"
-      subtitle={`A code is on its way to ${email}. It works for ${CODE_LIFETIME_MINUTES} minutes.`}
+      subtitle={`A code is on its way to ${email}`}
       footer={
         <Button label="Sign in" size="large" busy={server.busy} onPress={() => signIn(code)} />
       }
@@ -59,7 +59,7 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"
-        hint="If it doesn't arrive, look in your spam folder."
+        hint={`It works for ${CODE_LIFETIME_MINUTES} minutes. If it doesn't arrive, look in your spam folder.`}
         error={server.problem}
         value={code}
         onChange={change}

@@ -1,5 +1,8 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/ui/Button';
+import { Text } from '../../components/ui/Text';
+import { space } from '../../theme/tokens';
 
 const PAUSE_SECONDS = 30;
 
@@ -17,12 +20,12 @@ export function ResendButton({ onPress }: { onPress(): void }) {
     return () => clearInterval(timer);
   }, []);
 
+  if (left === 0) return <Button label="Send a new code" kind="text" onPress={onPress} />;
   return (
-    <Button
-      label={left > 0 ? `Send a new code in ${left} s` : 'Send a new code'}
-      kind="text"
-      disabled={left > 0}
-      onPress={onPress}
-    />
+    <Text color="muted" centered style={styles.countdown}>
+      Send a new code in {left} s
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { paddingVertical: space.md } });

@@ -55,13 +55,20 @@ export function AwaitedReply() {
   );
 }
 
-export function Failure({ reason = '', onRetry }: { reason?: string; onRetry?(): void }) {
+export function Failure({ reason, onRetry }: { reason?: string; onRetry?(): void }) {
   const styles = useStyles();
   return (
     <Row wrap style={styles.failure}>
-      <Text variant="small" color="danger" style={[styles.shrinks, styles.reason]}>
-        {`Not answered. ${reason}`.trim()}
-      </Text>
+      <View style={styles.reason}>
+        <Text variant="label" color="danger" style={styles.toRight}>
+          Not answered
+        </Text>
+        {!!reason && (
+          <Text variant="small" color="muted" style={styles.toRight}>
+            {reason}
+          </Text>
+        )}
+      </View>
       <Button
         label="Retry"
         icon="refresh-outline"
@@ -99,5 +106,6 @@ const useStyles = themedStyles((colors) => ({
   awaited: { alignSelf: 'flex-start', maxWidth: '100%', minHeight: TOUCH },
   shrinks: { flexShrink: 1 },
   failure: { justifyContent: 'flex-end', marginTop: -space.xs },
-  reason: { flexGrow: 1, flexBasis: 160, textAlign: 'right' },
+  reason: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  toRight: { textAlign: 'right' },
 }));

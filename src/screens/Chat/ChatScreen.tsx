@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
+import { ScrollView, View, type TextInput } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { Loading } from '../../components/ui/EmptyState';
 import { Screen, ScreenTitle } from '../../components/ui/Screen';
 import { useStores } from '../../contexts/stores';
+import { themedStyles } from '../../contexts/theme';
 import { space } from '../../theme/tokens';
 import { ClearConversation } from './ClearConversation';
 import { Composer } from './Composer';
@@ -16,10 +17,11 @@ import { useThread } from './useThread';
 import { useThreadScroll } from './useThreadScroll';
 
 export default function ChatScreen() {
+  const styles = useStyles();
   const { navigate } = useNavigation();
   const { chat } = useStores();
   const access = useChatAccess();
-  const { rows, loading, showEarlier } = useThread();
+  const { rows, urgentId, loading, showEarlier } = useThread();
   const empty = rows.length === 0;
   const { scroller, content, landmark, follow, keepPlace, onContentSizeChange } =
     useThreadScroll(!empty);
@@ -50,6 +52,7 @@ export default function ChatScreen() {
       <ScrollView
         ref={scroller}
         tabIndex={0}
+        style={!empty && styles.ruled}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.grows}
         onLayout={follow}
@@ -70,16 +73,19 @@ export default function ChatScreen() {
           )}
           {loading && <Loading />}
           {empty && !loading && access.setUp && access.consented && <Openers onPick={beginWith} />}
-          {!empty && <Messages rows={rows} access={access} landmark={landmark} />}
-          <NextStep {...access} />
+          {!empty && (
+            <Messages rows={rows} urgentId={urgentId} access={access} landmark={landmark} />
+          )}
+          <NextStep access={access} inCrisis={urgentId !== undefined} />
         </View>
       </ScrollView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
+  ruled: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.hairline },
   help: { flexShrink: 1 },
   grows: { flexGrow: 1 },
-  content: { gap: space.lg, paddingHorizontal: space.gutter, paddingBottom: space.xs },
-});
+  content: { gap: space.lg, paddingHorizontal: space.gutter, paddingBottom: space.lg },
+}));

@@ -40,8 +40,9 @@ export function CrisisCard() {
       )}
       <Column gap="sm">
         <Text>
-          {helpline ? <Text variant="strong">{helpline.name}</Text> : 'A helpline'} will listen,
-          whatever it is. So may someone you trust.
+          To talk it through, call{' '}
+          {helpline ? <Text variant="strong">{helpline.name}</Text> : 'a helpline'} or someone you
+          trust.
         </Text>
         {helpline && (
           <Button

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, useState, type Ref } from 'react';
+import { Fragment, use, useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/ui/Banner';
 import { Column } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
+import { CoveredContext } from '../../contexts/covered';
 import { useStores } from '../../contexts/stores';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSelect } from '../../hooks/useSelect';
@@ -22,12 +23,13 @@ const HOURLY_REMINDER =
 
 interface Props {
   rows: ThreadRow[];
+  urgentId?: string;
   access: ChatAccess;
   /** Goes to what should be read first: the latest message's crisis card, or else its reply. */
   landmark: Ref<View>;
 }
 
-export function Messages({ rows, access, landmark }: Props) {
+export function Messages({ rows, urgentId, access, landmark }: Props) {
   const { navigate } = useNavigation();
   const { chat, activity } = useStores();
   const awaitedId = useSelect(chat, (state) => state.awaitedId);
@@ -37,34 +39,31 @@ export function Messages({ rows, access, landmark }: Props) {
   const [chosen, setChosen] = useState<ChatMessage | null>(null);
 
   const last = rows.at(-1)?.message;
-  const lastOwn = rows.filter(({ message }) => message.role === 'user').at(-1)?.message;
-  const inCrisis = lastOwn !== undefined && marks.get(lastOwn.id) !== undefined;
   const [lastOnArrival] = useState(last?.id);
   const newReply = last?.role === 'assistant' && last.id !== lastOnArrival ? last.text : undefined;
   // A later announcement cuts off an earlier one, so the card's words lead each.
-  useAnnouncement([inCrisis && URGING, newReply ?? lastFailure?.reason].filter(Boolean).join(' '));
+  const news = [urgentId && URGING, newReply ?? lastFailure?.reason].filter(Boolean).join(' ');
+  useAnnouncement(use(CoveredContext) ? undefined : news);
 
   const mayRetry = access.setUp && access.consented && access.connected && !awaitedId;
   const retry = (message: ChatMessage) =>
     access.status === 'signedIn' ? chat.retry(message).catch(activity.report) : navigate('SignIn');
 
   function own(message: ChatMessage) {
-    const awaited = message.id === awaitedId;
     return (
       <>
         <OwnBubble text={message.text} />
-        {message.status !== 'sent' && !awaited && (
+        {message.status !== 'sent' && message.id !== awaitedId && (
           <Failure
             reason={lastFailure?.id === message.id ? lastFailure.reason : undefined}
             onRetry={mayRetry ? () => retry(message) : undefined}
           />
         )}
         {marks.get(message.id) && (
-          <View ref={message === lastOwn ? landmark : undefined} collapsable={false}>
+          <View ref={message.id === urgentId ? landmark : undefined} collapsable={false}>
             <CrisisCard />
           </View>
         )}
-        {message.status === 'pending' && awaited && <AwaitedReply />}
       </>
     );
   }
@@ -81,13 +80,14 @@ export function Messages({ rows, access, landmark }: Props) {
           {message.role === 'user' ? (
             own(message)
           ) : (
-            <View ref={message === last && !inCrisis ? landmark : undefined} collapsable={false}>
+            <View ref={message === last && !urgentId ? landmark : undefined} collapsable={false}>
               <ReplyBubble message={message} onMore={setChosen} />
             </View>
           )}
           {endsHour && <Banner tone="muted" icon="cafe-outline" message={HOURLY_REMINDER} />}
         </Fragment>
       ))}
+      {last?.status === 'pending' && last.id === awaitedId && <AwaitedReply />}
       {chosen && <ReplyActions reply={chosen} onClose={() => setChosen(null)} />}
     </Column>
   );

@@ -11,7 +11,8 @@ const SIGN_IN_REASONS = {
 };
 
 /** What the user has to do before the companion can answer, if anything. */
-export function NextStep({ setUp, consented, status, remaining }: ChatAccess) {
+export function NextStep({ access, inCrisis }: { access: ChatAccess; inCrisis: boolean }) {
+  const { setUp, consented, status, remaining } = access;
   const { navigate } = useNavigation();
   if (!setUp) return <NotSetUp what="Chat" />;
   if (!consented) return <Consent />;
@@ -29,7 +30,10 @@ export function NextStep({ setUp, consented, status, remaining }: ChatAccess) {
       <Banner
         icon="moon-outline"
         message={`You have reached the daily limit of ${FREE_CHATS_PER_DAY} free messages. There will be more tomorrow.`}
-        action={{ label: 'See Hodie Plus', onPress: () => navigate('Paywall') }}
+        // Nothing is sold beneath the crisis card.
+        action={
+          inCrisis ? undefined : { label: 'See Hodie Plus', onPress: () => navigate('Paywall') }
+        }
       />
     )
   );

@@ -21,11 +21,14 @@ function readBack(view: CollectionView<ChatMessage>, wanted: number) {
 
 /** The end of the conversation, a page at a time, so that years of it cost no more than a week. */
 export function useThread() {
-  const { records, activity } = useStores();
+  const { records, chat, activity } = useStores();
   const view = useSelect(records.chat);
   const [wanted, setWanted] = useState(PAGE);
   const { messages, unread } = useMemo(() => readBack(view, wanted), [view, wanted]);
   const rows = useMemo(() => threadRows(oldestFirst(messages)).slice(-wanted), [messages, wanted]);
+
+  const lastOwn = rows.filter(({ message }) => message.role === 'user').at(-1)?.message;
+  const urgentId = useSelect(chat.crisisMarks, (marks) => lastOwn && marks.get(lastOwn.id)?.id);
 
   useEffect(() => {
     if (unread) records.chat.load(unread).catch(activity.report);
@@ -33,6 +36,8 @@ export function useThread() {
 
   return {
     rows,
+    /** The user's latest message, if it got the crisis card. */
+    urgentId,
     loading: unread !== undefined && rows.length === 0,
     showEarlier: messages.length > wanted ? () => setWanted(wanted + PAGE) : undefined,
   };

@@ -14,6 +14,7 @@ import { feedbackFormSchema, reportOf } from '../../rules/feedback';
 import { formatCount } from '../../rules/format';
 import { selectSignedIn } from '../../stores/account';
 import { queuedIn } from '../../stores/feedback';
+import { growingInput } from '../Chat/growingInput';
 import { RatingField } from './RatingField';
 
 export function FeedbackForm({ id, reported }: { id: string; reported?: string }) {
@@ -40,7 +41,7 @@ export function FeedbackForm({ id, reported }: { id: string; reported?: string }
       subtitle={
         reporting
           ? 'Of your chat, only the words below are sent. Change them, or add what was wrong.'
-          : "Say what helps, what doesn't, or what is missing."
+          : 'What helps, and what is missing?'
       }
       footer={<Button label="Send" size="large" busy={form.busy} onPress={form.submit} />}
     >
@@ -48,10 +49,11 @@ export function FeedbackForm({ id, reported }: { id: string; reported?: string }
         {...form.field('text')}
         label={reporting ? 'Your report' : 'Your feedback'}
         multiline
+        style={growingInput}
         hint={
           signedIn
             ? 'It is kept with your email address.'
-            : 'It is sent once you sign in, and kept with your email address.'
+            : 'It goes once you sign in, with your email address.'
         }
       />
       {!reporting && <RatingField {...form.field('rating')} />}

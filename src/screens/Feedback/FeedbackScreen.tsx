@@ -15,7 +15,9 @@ import { FeedbackForm } from './FeedbackForm';
 function Thanks({ sent }: { sent: boolean }) {
   const { navigate } = useNavigation();
   const needsSignIn = !useSelect(useStores().account, selectSignedIn) && !sent;
-  const when = needsSignIn ? 'once you sign in' : 'as soon as Hodie reaches the server';
+  const when = needsSignIn
+    ? 'as soon as you have signed in'
+    : 'as soon as Hodie reaches the server';
   return (
     <Screen
       footer={

@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { openTestAccount, settle } from '../../test/testAccount';
+import { ApiError } from '../services/apiError';
+import { createFeedback, queuedIn } from './feedback';
+
+async function open() {
+  const app = await openTestAccount((core, account) => ({
+    feedback: createFeedback(core, account),
+  }));
+  await app.signIn();
+  return app;
+}
+
+const note = (text) => ({ id: randomUUID(), text, rating: null });
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('several reasons to send at once send it once', async () => {
+  const app = await open();
+  app.setOnline(false);
+  await app.feedback.queue(note('Thanks'));
+  await settle();
+  expect(app.api.sendFeedback).not.toHaveBeenCalled();
+  app.setOnline(true);
+  app.returnToApp();
+  await app.signIn();
+  await jest.advanceTimersByTimeAsync(3_600_000);
+  expect(app.api.sendFeedback).toHaveBeenCalledTimes(1);
+});
+
+test('after a lost answer it goes again under the same id, and holds up no other', async () => {
+  const app = await open();
+  const [first, second] = [note('First'), note('Second')];
+  app.setOnline(false);
+  await app.feedback.queue(first);
+  await app.feedback.queue(second);
+  await settle();
+  app.api.sendFeedback.mockRejectedValueOnce(new ApiError('late'));
+  app.setOnline(true);
+  await settle();
+  expect(queuedIn(app.feedback.outbox.getState())).toMatchObject([first]);
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(app.api.sendFeedback.mock.calls.map(([, body]) => body)).toEqual([first, second, first]);
+});
