@@ -4,11 +4,11 @@ const MONTHS_ACROSS = 4;
 // Seven days and a gap; a month's name, six weeks and a gap.
 const MONTH_COLUMNS = 8;
 const NAME_ROWS = 2;
-const MONTH_ROWS = NAME_ROWS + 6.5;
+const MONTH_ROWS = NAME_ROWS + 7;
 
 export const YEAR_MOSAIC = {
   columns: MONTHS_ACROSS * MONTH_COLUMNS - 1,
-  rows: (12 / MONTHS_ACROSS) * MONTH_ROWS - 0.5,
+  rows: (12 / MONTHS_ACROSS) * MONTH_ROWS - 1,
 };
 
 /** A year as twelve small calendars: each month's corner, and a cell for each of its days. */

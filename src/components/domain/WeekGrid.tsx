@@ -5,18 +5,21 @@ import { useColors } from '../../contexts/theme';
 import { formatCount } from '../../rules/format';
 import type { LifeYear } from '../../rules/lifeWeeks';
 import { tilesExtent, tilesPath, type Cell } from '../../rules/mosaic';
+import { TILE_OPACITY } from '../../theme/tiles';
 import { Text } from '../ui/Text';
 
 const TILE = { size: 8, gap: 2, radius: 2 };
 const STEP = TILE.size + TILE.gap;
 const HALO = 15;
 const AGES_WIDTH = 42;
-const WIDTH = AGES_WIDTH + tilesExtent(53, TILE) + HALO;
-
-export const LIVED_OPACITY = 0.5;
+const COLUMNS = 52;
+const WIDTH = AGES_WIDTH + tilesExtent(COLUMNS, TILE) + HALO;
 
 /** An empty row parts the decades. */
 const rowOf = (age: number) => age + Math.floor(age / 10);
+
+/** A year of 53 weeks is set a little tighter, which keeps the edge straight. */
+const columnOf = (place: number, count: number) => (place * (COLUMNS - 1)) / (count - 1);
 
 const heightOf = (years: readonly LifeYear[]) =>
   tilesExtent(rowOf(years.length - 1) + 1, TILE) + 2 * HALO;
@@ -29,8 +32,11 @@ export function ageAt(years: readonly LifeYear[], share: number): number {
 
 function cellsOf(years: readonly LifeYear[], includes: (week: number) => boolean) {
   const cells: Cell[] = [];
-  for (const { age, weeks } of years)
-    weeks.forEach((week, column) => includes(week) && cells.push({ column, row: rowOf(age) }));
+  for (const { age, weeks } of years) {
+    weeks.forEach((week, place) => {
+      if (includes(week)) cells.push({ column: columnOf(place, weeks.length), row: rowOf(age) });
+    });
+  }
   return cells;
 }
 
@@ -83,7 +89,11 @@ export function WeekGrid({ years, thisWeek, practised, filling }: Props) {
       style={shape}
     >
       <Svg width="100%" height="100%" viewBox={viewBox}>
-        <Path d={filling ? lived + ahead : ahead} fill={colors.sunken} />
+        <Path
+          d={filling ? lived + ahead : ahead}
+          fill={colors.outline}
+          fillOpacity={TILE_OPACITY.ahead}
+        />
       </Svg>
       <Animated.View style={[styles.past, { height: filled ?? '100%' }]}>
         <View style={shape}>
@@ -92,7 +102,7 @@ export function WeekGrid({ years, thisWeek, practised, filling }: Props) {
               testID="weeks-lived"
               d={lived}
               fill={colors.accent}
-              fillOpacity={practised ? LIVED_OPACITY : 1}
+              fillOpacity={practised ? TILE_OPACITY.lived : 1}
             />
             <Path testID="weeks-practised" d={tinted} fill={colors.accent} />
             <Circle {...halo} fill={colors.card} stroke={colors.amber} strokeWidth={2} />

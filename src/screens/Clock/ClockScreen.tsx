@@ -32,7 +32,7 @@ export default function ClockScreen() {
       title="Mortality clock"
       subtitle={
         clock.bonusDays > 0
-          ? 'You have outlived your estimate. Each day is a gift.'
+          ? 'Past your estimate, each day is a gift.'
           : 'An estimate of the time you have to use.'
       }
       actions={<Button label="Edit clock" icon="create-outline" iconOnly onPress={edit} />}

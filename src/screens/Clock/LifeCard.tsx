@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { ageAt, LIVED_OPACITY, WeekGrid } from '../../components/domain/WeekGrid';
+import { ageAt, WeekGrid } from '../../components/domain/WeekGrid';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Row } from '../../components/ui/Layout';
@@ -11,6 +11,7 @@ import { useToday } from '../../hooks/useToday';
 import { lifeClock, type Life } from '../../rules/clock';
 import { formatCount } from '../../rules/format';
 import { lifeYears } from '../../rules/lifeWeeks';
+import { TILE_OPACITY } from '../../theme/tiles';
 import { space } from '../../theme/tokens';
 import { usePractisedWeeks } from './usePractisedWeeks';
 
@@ -34,7 +35,7 @@ export function LifeCard({ birthDate, lifespanYears }: Life) {
     openYear(ageAt(years, nativeEvent.locationY / gridHeight.current));
 
   const legend = [
-    { name: 'Lived', backgroundColor: accent, opacity: LIVED_OPACITY },
+    { name: 'Lived', backgroundColor: accent, opacity: TILE_OPACITY.lived },
     { name: 'With practice', backgroundColor: accent },
     { name: 'This week', backgroundColor: amber },
   ];
@@ -44,7 +45,7 @@ export function LifeCard({ birthDate, lifespanYears }: Life) {
       <Text variant="serifHeading" level={2}>
         {formatCount(weeksLived, 'week')} so far
       </Text>
-      <Row wrap style={styles.legend}>
+      <View style={styles.legend}>
         {legend.map(({ name, ...look }) => (
           <Row key={name} style={styles.key}>
             <View style={[styles.tile, look]} />
@@ -53,7 +54,7 @@ export function LifeCard({ birthDate, lifespanYears }: Life) {
             </Text>
           </Row>
         ))}
-      </Row>
+      </View>
       {/* A short cut for fingers. The button below leads to every year too. */}
       <View
         onLayout={({ nativeEvent }) => (gridHeight.current = nativeEvent.layout.height)}
@@ -70,7 +71,7 @@ export function LifeCard({ birthDate, lifespanYears }: Life) {
 
 const styles = StyleSheet.create({
   card: { gap: space.md },
-  legend: { columnGap: space.lg, marginTop: -space.sm },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, marginTop: -space.sm },
   key: { gap: 6 },
   tile: { width: 10, height: 10, borderRadius: 3 },
   grid: { marginRight: -space.sm, pointerEvents: 'box-only' },

@@ -6,6 +6,7 @@ import { YearStepper } from '../../components/domain/YearStepper';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { Sheet } from '../../components/ui/Sheet';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useParams } from '../../hooks/useParams';
 import { useProfile } from '../../hooks/useProfile';
 import { useToday } from '../../hooks/useToday';
@@ -59,6 +60,7 @@ export default function LifeYearScreen() {
   const years = useMemo(() => yearsBegun(profile, weeksLived), [profile, weeksLived]);
   const year = years[Number(useParams<'LifeYear'>().age)];
   const [choosing, setChoosing] = useState(false);
+  const largeText = useLargeText();
   if (!year) return <GoneScreen what="year" />;
 
   function show(age: number) {
@@ -67,15 +69,13 @@ export default function LifeYearScreen() {
   }
 
   return (
-    <Screen
-      title="Revisit a week"
-      subtitle="Choose a year, then a week. Filled ones hold practice."
-    >
+    <Screen title="Revisit a week" subtitle="Weeks with practice are filled in.">
       <YearStepper value={year.age} min={0} max={years.length - 1} onChange={show}>
         <Button
           label={`Age ${year.age} · ${yearAt(birthDate, year.age)}`}
           accessibilityHint="Lists every year"
-          icon="calendar-outline"
+          icon={largeText ? undefined : 'calendar-outline'}
+          size={largeText ? 'small' : 'medium'}
           kind="outlined"
           onPress={() => setChoosing(true)}
           style={styles.year}

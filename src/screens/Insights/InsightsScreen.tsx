@@ -3,6 +3,7 @@ import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { Column } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { useStores } from '../../contexts/stores';
@@ -13,7 +14,7 @@ import { MoodOverTime } from './MoodOverTime';
 import { PracticeMinutes } from './PracticeMinutes';
 import { YearOfMoods } from './YearOfMoods';
 
-const styles = StyleSheet.create({ card: { gap: space.lg } });
+const styles = StyleSheet.create({ empty: { flexGrow: 1 }, card: { gap: space.lg } });
 
 const SECTIONS = Object.entries({
   'Mood over time': MoodOverTime,
@@ -44,12 +45,14 @@ export default function InsightsScreen() {
       {written || practised ? (
         sections
       ) : (
-        <EmptyState
-          icon="stats-chart-outline"
-          title="Nothing to draw yet"
-          message="Note a mood when you write, or finish a practice, and your charts begin."
-          action={{ label: 'Write an entry', onPress: () => navigation.navigate('NewEntry') }}
-        />
+        <Column testID="no-insights" style={styles.empty}>
+          <EmptyState
+            icon="stats-chart-outline"
+            title="Nothing to draw yet"
+            message="Note a mood when you write, or finish a practice, and your charts begin."
+            action={{ label: 'Write an entry', onPress: () => navigation.navigate('NewEntry') }}
+          />
+        </Column>
       )}
     </Screen>
   );

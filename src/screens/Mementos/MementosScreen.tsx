@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { Row } from '../../components/ui/Layout';
+import { Column, Row } from '../../components/ui/Layout';
 import { Page } from '../../components/ui/Page';
 import { ScreenTitle } from '../../components/ui/Screen';
 import { spanOfYear } from '../../rules/history';
@@ -28,11 +28,13 @@ function NoMementos({ kind }: { kind?: MementoKind }) {
   const linkTo = useLinkTo();
   const { action, link, ...words } = kind ? KINDS[kind].empty : NOTHING_AT_ALL;
   return (
-    <EmptyState
-      {...words}
-      icon={kind ? KINDS[kind].icon : 'grid-outline'}
-      action={{ label: action, onPress: () => linkTo(link) }}
-    />
+    <Column testID="no-mementos" style={styles.empty}>
+      <EmptyState
+        {...words}
+        icon={kind ? KINDS[kind].icon : 'grid-outline'}
+        action={{ label: action, onPress: () => linkTo(link) }}
+      />
+    </Column>
   );
 }
 
@@ -86,6 +88,7 @@ export default function MementosScreen() {
 }
 
 const styles = StyleSheet.create({
+  empty: { flexGrow: 1 },
   bleed: { marginTop: space.sm, marginHorizontal: -space.gutter },
   filters: { paddingHorizontal: space.gutter },
 });

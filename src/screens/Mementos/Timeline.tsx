@@ -60,5 +60,5 @@ export function Timeline({ mementos, more, header, empty, onEndReached }: Props)
 
 const styles = StyleSheet.create({
   content: { ...pageContent, flexGrow: 1 },
-  month: { marginTop: space.card, marginBottom: space.md },
+  month: { marginTop: space.card, marginBottom: space.md, marginLeft: space.xs },
 });

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { BirthDateField, LifespanField } from '../../components/domain/LifeFields';
 import { Mark } from '../../components/domain/Mark';
 import { ReminderField } from '../../components/domain/ReminderField';
@@ -17,9 +19,23 @@ export default function OnboardingScreen() {
   const { step, answers, back, birth, lifespan, reminder, begin } = useOnboarding();
   const forms = [birth, lifespan, reminder];
   const form = forms[step];
+  const fields = [
+    birth.field('birthDate'),
+    lifespan.field('lifespanYears'),
+    reminder.field('reminderTime'),
+  ] as const;
+  const error = fields[step]?.error;
+  const scroll = useRef<ScrollView>(null);
+
+  // Where a step is taller than the screen, it opens at its title, and an error comes into view.
+  useEffect(() => void scroll.current?.scrollTo({ y: 0, animated: false }), [step]);
+  useEffect(() => {
+    if (error) scroll.current?.scrollToEnd({ animated: false });
+  }, [error]);
 
   return (
     <Page
+      scrollRef={scroll}
       bar={<StepBar step={step} count={forms.length + 1} onBack={back} />}
       footer={
         form ? (
@@ -29,13 +45,13 @@ export default function OnboardingScreen() {
         )
       }
     >
-      {form === birth && (
+      {step === 0 && (
         <Step
           picture={<Mark size={PICTURE} />}
           title="Welcome to Hodie"
           message="A private Stoic practice for five minutes a day. It begins with a look at your time."
         >
-          <BirthDateField {...birth.field('birthDate')} onSubmit={birth.submit} />
+          <BirthDateField {...fields[step]} onSubmit={birth.submit} />
           <Button
             label="Restore from an export"
             kind="text"
@@ -44,22 +60,22 @@ export default function OnboardingScreen() {
           />
         </Step>
       )}
-      {form === lifespan && (
+      {step === 1 && (
         <Step
           picture={<IconTile name="hourglass-outline" size={PICTURE} />}
           title="How long a life?"
           message="Nobody knows, so a guess will do. It is a frame for your days, not a forecast."
         >
-          <LifespanField {...lifespan.field('lifespanYears')} onSubmit={lifespan.submit} />
+          <LifespanField {...fields[step]} onSubmit={lifespan.submit} />
         </Step>
       )}
-      {form === reminder && (
+      {step === 2 && (
         <Step
-          picture={<IconTile name="sunny-outline" tone="amber" size={PICTURE} />}
+          picture={<IconTile name="sunny-outline" size={PICTURE} />}
           title="Your five minutes"
           message="A practice keeps best at a set time. Choose one now, or later in Settings."
         >
-          <ReminderField label="Daily reminder" {...reminder.field('reminderTime')} />
+          <ReminderField label="Daily reminder" {...fields[step]} />
         </Step>
       )}
       {!form && <FirstWeeks life={answers} />}

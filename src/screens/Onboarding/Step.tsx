@@ -4,6 +4,7 @@ import { Column } from '../../components/ui/Layout';
 import { Rise } from '../../components/ui/Rise';
 import { Text } from '../../components/ui/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useLargeText } from '../../hooks/useLargeText';
 import { space } from '../../theme/tokens';
 
 interface Props {
@@ -14,10 +15,11 @@ interface Props {
 }
 
 export function Step({ picture, title, message, children }: Props) {
+  const largeText = useLargeText();
   useAnnouncement(title);
   return (
     <Rise style={styles.step}>
-      {picture && <View style={styles.centred}>{picture}</View>}
+      {picture && !largeText && <View style={styles.centred}>{picture}</View>}
       <Column gap="sm">
         <Text variant="title" level={1} centered>
           {title}
@@ -39,6 +41,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 420,
     gap: space.gutter,
+    paddingTop: space.sm,
   },
   centred: { alignItems: 'center' },
 });

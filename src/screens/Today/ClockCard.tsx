@@ -11,6 +11,7 @@ import { useToday } from '../../hooks/useToday';
 import { formatPercentUsed, formatTimeLeft, lifeClock } from '../../rules/clock';
 import { formatCount } from '../../rules/format';
 import { tilesExtent, tilesPath } from '../../rules/mosaic';
+import { TILE_OPACITY } from '../../theme/tiles';
 import { space } from '../../theme/tokens';
 
 const TILE = { size: 5, gap: 1.5, radius: 1.5 };
@@ -32,7 +33,7 @@ function YearTiles({ age, lifespan }: { age: number; lifespan: number }) {
     >
       <Path d={tiles(0, age)} fill={colors.accent} />
       <Path d={tiles(age, age + 1)} fill={colors.amber} />
-      <Path d={tiles(age + 1)} fill={colors.sunken} />
+      <Path d={tiles(age + 1)} fill={colors.outline} fillOpacity={TILE_OPACITY.ahead} />
     </Svg>
   );
 }
