@@ -120,17 +120,16 @@ describe('over several years', () => {
     expect(longestStreak(history())).toBe(365 + 363);
   });
 
-  test('a change this year reads no earlier year again', () => {
-    const before = history();
-    currentStreak(before);
-    const { get, inPeriod } = before.checks;
-    const checks = {
-      ...before.checks,
-      get: jest.fn(get),
-      inPeriod: (year) => (year === '2025' ? [...inPeriod(year)] : inPeriod(year)),
-    };
-    expect(currentStreak({ ...before, checks })).toBe(533);
-    expect(checks.get).toHaveBeenCalledTimes(166);
+  test.each([
+    ['its own year again', 'walk', 532, 166],
+    ['nothing again for another habit', 'read', 533, 0],
+  ])('a new mark reads %s', (_, habitId, streak, reads) => {
+    const before = marked('walk', days);
+    currentStreak({ ...history(), checks: viewOf(before) });
+    const checks = viewOf([...before, ...marked(habitId, ['2025-06-01'], 'rest')]);
+    jest.spyOn(checks, 'get');
+    expect(currentStreak({ ...history(), checks })).toBe(streak);
+    expect(checks.get).toHaveBeenCalledTimes(reads);
   });
 
   test('the same checks give no streak once a day has been missed', () => {

@@ -2,7 +2,7 @@ import { addDays, dayOfYear, yearOf, type Day } from './days';
 import { formatNumber } from './format';
 import { stateOn, Unread, type HabitHistory } from './habitDays';
 import type { Habit, HabitCheck } from './records/habit';
-import { remembered } from './remembered';
+import { pickerBy, remembered } from './remembered';
 
 const calendars = new Map<string, Day[]>();
 
@@ -27,15 +27,29 @@ function countRuns(history: HabitHistory, year: string, mostMisses: number) {
   return [...runs, length];
 }
 
-// A tick recounts only its own year, however long the streak is.
-const counted = new WeakMap<readonly HabitCheck[], WeakMap<Habit, Map<string, number[]>>>();
+type Checks = readonly HabitCheck[];
+
+const ofHabit = pickerBy((check: HabitCheck) => check.habitId);
+
+const areSame = (some: Checks, others: Checks) =>
+  some === others ||
+  (some.length === others.length && some.every((check, at) => check === others[at]));
+
+// A tick recounts only its own habit and year, however long the streaks are.
+const counts = new WeakMap<Habit, Map<string, { checks: Checks; today: Day; runs: number[] }>>();
 
 function runsInYear(history: HabitHistory, year: string, mostMisses: number) {
-  const byHabit = remembered(counted, history.checks.inPeriod(year), () => new WeakMap());
-  const answers = remembered(byHabit, history.habit, () => new Map<string, number[]>());
-  return remembered(answers, `${year} ${history.today} ${mostMisses}`, () =>
-    countRuns(history, year, mostMisses),
-  );
+  const { habit, today } = history;
+  const checks = ofHabit(history.checks.inPeriod(year), habit.id);
+  const known = remembered(counts, habit, () => new Map());
+  const question = `${year} ${mostMisses}`;
+  const last = known.get(question);
+  const runs =
+    last?.today === today && areSame(last.checks, checks)
+      ? last.runs
+      : countRuns(history, year, mostMisses);
+  known.set(question, { checks, today, runs });
+  return runs;
 }
 
 /** The longest run from today back to the last of so many misses, reading no year beyond it. */

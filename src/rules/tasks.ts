@@ -2,7 +2,7 @@ import { dayOf, daysBetween, yearOf, type Day } from './days';
 import { formatCount, formatDay } from './format';
 import { soonestDueFirst } from './planOrder';
 import type { Goal, Task } from './records/goal';
-import { remembered } from './remembered';
+import { pickerBy } from './remembered';
 
 /** Today's first, then the overdue ones from the oldest on. */
 export function dueByToday(tasks: readonly Task[], today: Day): Task[] {
@@ -15,17 +15,11 @@ export function dueByToday(tasks: readonly Task[], today: Day): Task[] {
 export const inInbox = (tasks: readonly Task[], goals: { get(id: string): unknown }) =>
   tasks.filter(({ goalId }) => goalId === null || !goals.get(goalId));
 
-const grouped = new WeakMap<readonly Task[], Map<string | null, Task[]>>();
-
-function groupByGoal(tasks: readonly Task[]) {
-  const groups = new Map<string | null, Task[]>();
-  for (const task of tasks) remembered(groups, task.goalId, () => []).push(task);
-  return groups;
-}
+const withGoal = pickerBy((task: Task) => task.goalId);
 
 /** A goal's tasks out of several lists. A list that has not changed is not searched again. */
 export const tasksOfGoal = (lists: readonly (readonly Task[])[], goalId: string) =>
-  lists.flatMap((list) => remembered(grouped, list, () => groupByGoal(list)).get(goalId) ?? []);
+  lists.flatMap((list) => withGoal(list, goalId));
 
 export const progressOf = (tasks: readonly Task[]) => ({
   done: tasks.filter((task) => task.done).length,

@@ -42,7 +42,7 @@ export const TaskRow = memo(function TaskRow({
       >
         <Text color={task.done ? 'muted' : 'text'}>{task.title}</Text>
         {!!(timing ?? goal) && (
-          <Text variant="small" color="muted" numberOfLines={2}>
+          <Text variant="small" color="muted">
             <Text variant="small" color={isOverdue(task, today) ? 'amberText' : 'muted'}>
               {timing}
             </Text>

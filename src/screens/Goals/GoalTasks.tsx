@@ -18,13 +18,7 @@ export function GoalTasks({ goalId }: { goalId: string }) {
         <TaskList tasks={open} first={20} onToggle={toggle} />
         {open.length === 0 && (
           <RowGroup>
-            <ListRow
-              icon="add"
-              aria-label={add.label}
-              title={add.label}
-              detail="What is the next small step?"
-              onPress={add.onPress}
-            />
+            <ListRow icon="add" title={add.label} onPress={add.onPress} />
           </RowGroup>
         )}
       </Section>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Field, type FieldProps } from '../../components/ui/Field';
 import { Touchable } from '../../components/ui/Touchable';
 import { themedStyles } from '../../contexts/theme';
+import { useLargeText } from '../../hooks/useLargeText';
 import { radius, TOUCH } from '../../theme/tokens';
 
 const INSET = 2.5;
@@ -32,8 +33,14 @@ interface Props {
 
 export function TileChoice({ label, chosen, children, ...props }: Props) {
   const styles = useStyles();
+  const largeText = useLargeText();
   return (
-    <Touchable {...props} aria-label={label} aria-checked={chosen} style={styles.cell}>
+    <Touchable
+      {...props}
+      aria-label={label}
+      aria-checked={chosen}
+      style={[styles.cell, largeText && styles.wide]}
+    >
       <View style={[styles.tile, chosen && styles.chosen]}>{children}</View>
     </Touchable>
   );
@@ -42,6 +49,7 @@ export function TileChoice({ label, chosen, children, ...props }: Props) {
 const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -INSET },
   cell: { width: '14.28%', minWidth: TOUCH, padding: INSET, borderRadius: radius.field },
+  wide: { width: '33.33%' },
   tile: {
     height: TOUCH,
     alignItems: 'center',

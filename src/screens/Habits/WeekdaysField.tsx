@@ -1,5 +1,6 @@
 import { Text } from '../../components/ui/Text';
 import { useFirstWeekday } from '../../hooks/useFirstWeekday';
+import { useLargeText } from '../../hooks/useLargeText';
 import { EVERY_WEEKDAY } from '../../rules/days';
 import { formatWeekday } from '../../rules/format';
 import { weekdaysFrom } from '../../rules/schedule';
@@ -13,6 +14,7 @@ interface Props {
 }
 
 export function WeekdaysField({ value, onChange, ...field }: Props) {
+  const variant = useLargeText() ? 'label' : 'tiny';
   const toggle = (weekday: number) =>
     onChange(EVERY_WEEKDAY.filter((each) => value.includes(each) !== (each === weekday)));
   return (
@@ -27,7 +29,7 @@ export function WeekdaysField({ value, onChange, ...field }: Props) {
             chosen={chosen}
             onPress={() => toggle(weekday)}
           >
-            <Text variant="tiny" color={chosen ? 'onAccent' : 'muted'} numberOfLines={1}>
+            <Text variant={variant} color={chosen ? 'onAccent' : 'muted'} numberOfLines={1}>
               {formatWeekday(weekday, 'weekdayShort')}
             </Text>
           </TileChoice>
