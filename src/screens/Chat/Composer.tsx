@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { View, type TextInput } from 'react-native';
+import { Keyboard, View, type TextInput } from 'react-native';
 import { CHAT_TEXT_LIMIT } from '../../../contract/api';
 import { isWithin } from '../../../contract/length';
 import { Button } from '../../components/ui/Button';
@@ -32,7 +32,12 @@ export function Composer({ access, inputRef }: { access: ChatAccess; inputRef: R
   useAnnouncement(connected ? undefined : OFFLINE);
 
   // The rule loads with this screen rather than on send, so that it is there without a connection.
-  const send = () => chat.send(text, { crisis: showsCrisisWording(text) }).catch(activity.report);
+  function send() {
+    const crisis = showsCrisisWording(text);
+    // The keyboard would hide the card's numbers.
+    if (crisis) Keyboard.dismiss();
+    chat.send(text, { crisis }).catch(activity.report);
+  }
 
   return (
     <>

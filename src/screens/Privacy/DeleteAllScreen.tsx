@@ -23,7 +23,11 @@ export default function DeleteAllScreen() {
   const restart = use(RestartContext);
   const { status, email } = useSelect(stores.account);
   const accountStays = email !== null && status !== 'signedIn';
-  const form = useForm(confirmationSchema, { word: '' }, () => deleteAll(stores, restart));
+  const form = useForm(confirmationSchema, { word: '' }, async () => {
+    await deleteAll(stores, restart);
+    // After a 401 the button wipes only the device, which a stray second tap must not do.
+    form.reset();
+  });
   // Anything written elsewhere while the server is being asked would be wiped with the rest.
   usePreventRemove(form.busy, () => stores.notices.show('Deleting. This takes a moment.'));
 

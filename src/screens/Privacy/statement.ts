@@ -18,14 +18,14 @@ export const STATEMENT = [
       "Signing in sends your email address to Hodie's server, which has a mail service send you a code.",
       `Chatting sends the last ${CHAT_HISTORY_LIMIT} messages and your time zone. The server passes the messages, and nothing about your account, to an AI model. Another company may run that model, under its own terms.`,
       'Feedback sends your text and rating, and the activity log only if you attach it.',
-      "Checking for new content downloads it, without your sign-in. Like any request, each of these shows the server your network address. Purchases are your store's business.",
+      "Checking for new content downloads it, without your sign-in. Like any request, each of these shows the server your network address. Purchases are handled by your phone's store.",
     ],
   },
   {
     icon: 'server-outline',
     title: 'What the server keeps',
     paragraphs: [
-      "Your email address, when you signed in and last used it, the day's count of messages, when a paid plan ends, and your feedback. To limit sign-in codes, it briefly keeps a scrambled form of your network address.",
+      "Your email address, when your account was made and last used, the day's count of messages, when a paid plan ends, and your feedback. To limit sign-in codes, it briefly keeps a scrambled form of your network address.",
       'It stores no chat text, except an excerpt that you report.',
     ],
   },
