@@ -21,7 +21,13 @@ const meanDifference = (a: Uint8Array, b: Uint8Array) =>
 export async function checkPicture(files: { video: string; poster: string }): Promise<Figure[]> {
   const frames = await decodeGreyFrames(files.video);
   const [poster] = await decodeGreyFrames(files.poster);
-  const seam = seamRatio(frames.length, (cut) => meanDifference(frames.at(cut - 1)!, frames[cut]!));
+  const frameAt = (index: number) => frames.at(index % frames.length)!;
+  const stepAt = (cut: number) => meanDifference(frameAt(cut - 1), frameAt(cut));
+  // A jump within a second of the seam would show just as much.
+  const nearSeam = Array.from({ length: 2 * FRAME_RATE }, (_, index) => index - FRAME_RATE);
+  const seam = seamRatio(frames.length, (cut) =>
+    cut === 0 ? Math.max(...nearSeam.map(stepAt)) : stepAt(cut),
+  );
   return [
     { name: 'seconds', value: frames.length / FRAME_RATE, min: 10 },
     { name: 'seam jump', value: seam, max: 1.5 },

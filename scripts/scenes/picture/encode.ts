@@ -1,21 +1,18 @@
 import { ffmpeg, MP4_OPTIONS } from '../ffmpeg';
 import { FRAME_RATE } from './format';
 
-const SEAM_QUANTISER = 16;
+const SHARPENING_FRAMES = 24;
 
 /**
  * The first frame is coded afresh, and would look sharper than the worn frames before it.
- * So quality rises over the last second, and the frames on both sides of the seam share a level.
+ * So the last frames are each coded one step finer, until they are as sharp as the first.
  */
-function seamZones(frameCount: number): string {
-  const last = frameCount - 1;
-  const halfSecond = FRAME_RATE / 2;
-  return [
-    `0,0,q=${SEAM_QUANTISER}`,
-    `${last - 2 * halfSecond},${last - halfSecond - 1},b=1.5`,
-    `${last - halfSecond},${last - 1},b=2.5`,
-    `${last},${last},q=${SEAM_QUANTISER}`,
-  ].join('/');
+function seamZones(frameCount: number, crf: number): string {
+  const ending = Array.from({ length: SHARPENING_FRAMES }, (_, step) => {
+    const frame = frameCount - SHARPENING_FRAMES + step;
+    return `${frame},${frame},q=${crf + SHARPENING_FRAMES / 2 - step}`;
+  });
+  return [`0,0,q=${crf - 5}`, ...ending].join('/');
 }
 
 /** Writes PNG frames as a video, and the first of them as its poster. */
@@ -32,7 +29,10 @@ export async function encodePicture(
       ['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'iec61966-2-1'],
       ['-c:v', 'libx264', '-preset', 'slow', '-level', '4.0', '-crf', crf, '-threads', 4],
       // One key frame, since each further one makes the texture of a calm picture jump.
-      ['-x264-params', `keyint=infinite:scenecut=0:aq-mode=3:zones=${seamZones(frameCount)}`],
+      [
+        '-x264-params',
+        `keyint=infinite:scenecut=0:b-adapt=0:aq-mode=3:zones=${seamZones(frameCount, crf)}`,
+      ],
       [...MP4_OPTIONS, files.video],
       ['-frames:v', 1, '-pix_fmt', 'yuvj420p', '-q:v', 3, '-update', 1, files.poster],
     ],
