@@ -31,16 +31,25 @@ export const optional = <T, Read>(cell: Cell<T, Read>): Cell<T | null, Read | nu
   read: (text, readDay) => (text.trim() ? cell.read(text, readDay) : null),
 });
 
-export const asKeyword = (cell: string) => cell.normalize('NFKC').trim().toLowerCase();
+export const asKeyword = (cell: string) =>
+  cell.normalize('NFKC').trim().toLowerCase().replace(/\b\.$/, '');
 
 export const keyword = plain('a word', asKeyword);
 export const day = plain<Day>('a date such as 2024-01-31', (cell, readDay) => readDay(cell));
 export const instant = plain('a date and time', readInstant);
 export const clockTime = plain('a time such as 18:30', (cell) => readTime(cell)?.slice(0, 5));
 
-export const wholeNumber = plain('a plain whole number', (cell) =>
-  /^[+-]?\d+([.,]00?)?$/.test(cell) ? parseInt(cell, 10) : undefined,
-);
+/** Refuses 1,000, which could be one or a thousand. */
+export const decimal = plain('a plain number', (cell) => {
+  const digits = cell.normalize('NFKC').replace(/ (?=\d{3}\b)/g, '');
+  const isClear = /^[+-]?\d+(\.\d+|,\d\d?|([.,]\d+)?e[+-]?\d+)?$/i.test(digits);
+  return isClear ? Number(digits.replace(',', '.')) : undefined;
+});
+
+export const wholeNumber = plain('a plain whole number', (cell, readDay) => {
+  const value = /\.\d{3}$/.test(cell) ? undefined : decimal.read(cell, readDay);
+  return Number.isInteger(value) ? value : undefined;
+});
 
 export const flag = plain<boolean>('true or false', (cell) => {
   if (/^(true|yes|1)$/i.test(cell)) return true;
@@ -53,8 +62,10 @@ const NEEDS_APOSTROPHE = /^'*([=+\-@＝＋－＠\s]|$)|^'+"/;
 // Half an emoji has no UTF-8 form, so such text is written as JSON, after an apostrophe.
 const HALF_CHARACTER = /[\ud800-\udfff]/u;
 
+const spelledOut = (value: string) => `'${JSON.stringify(value)}`;
+
 function writeText(value: string) {
-  if (HALF_CHARACTER.test(value)) return `'${JSON.stringify(value)}`;
+  if (HALF_CHARACTER.test(value)) return spelledOut(value);
   return NEEDS_APOSTROPHE.test(value) ? `'${value}` : value;
 }
 
@@ -72,7 +83,10 @@ export const text: Cell<string, string> = {
   write: (value) => value && writeText(value),
 };
 export const optionalText = optional(anyText);
-export const id = optional({ ...anyText, read: (cell) => readText(cell.trim()) });
+export const id = optional({
+  ...plain('an id', readText),
+  write: (value: string) => (value === value.trim() ? writeText(value) : spelledOut(value)),
+});
 
 export const json: Cell<unknown> = { expects: 'JSON', write: JSON.stringify, read: parseJson };
 

@@ -54,6 +54,16 @@ export function readJson(file: TextFile): unknown {
   return value;
 }
 
+function causeOf(issue: z.ZodIssue) {
+  const field = issue.path.join('.') || 'it';
+  const isAbsent = issue.code === 'invalid_type' && ['null', 'undefined'].includes(issue.received);
+  const isEmpty = issue.code === 'too_small' && issue.type === 'string';
+  if (isAbsent || isEmpty) return `${field} is missing`;
+  if (issue.code === 'invalid_enum_value')
+    return `${field} isn't one of ${issue.options.join(', ')}`;
+  return `${field} isn't valid. ${issue.message.replace(/\.$/, '')}`;
+}
+
 /** The value, or a refusal that names its place, the field and the cause. */
 export function validated<T>(
   schema: z.ZodType<T, z.ZodTypeDef, unknown>,
@@ -62,11 +72,6 @@ export function validated<T>(
 ): T {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
-  const causes = result.error.issues.map((issue) => {
-    const field = issue.path.join('.') || 'it';
-    return issue.code === 'invalid_type' && ['null', 'undefined'].includes(issue.received)
-      ? `${field} is missing`
-      : `${field} isn't valid (${issue.message.replace(/\.$/, '')})`;
-  });
-  throw new Refusal(`${place}: ${causes[0]}.`);
+  const [firstCause] = result.error.issues.map(causeOf);
+  throw new Refusal(`${place}: ${firstCause}.`);
 }

@@ -17,7 +17,7 @@ export function DateQuestion({ question, onAnswer, onCancel }: Props) {
   return (
     <Screen
       title="Which date is it?"
-      subtitle="Your answer holds for the dates like it. Nothing has been changed."
+      subtitle="One answer settles the whole file. Nothing has been changed."
       footer={<Button label="Cancel" kind="text" onPress={onCancel} />}
     >
       <Banner message={question.message} />

@@ -44,6 +44,7 @@ export function PreviewStep({ preview: { fileName, incoming, merge }, onImport, 
   const [answers, setAnswers] = useState(NO_ANSWERS);
   const answer = (given: Partial<Answers>) => setAnswers({ ...answers, ...given });
   const brings = profiles !== null || writesOf(merge, answers.bringBackErased).length > 0;
+  const bringsProfile = profiles !== null && !profiles.here;
   const erased = tallies.flatMap((tally) =>
     tally.erased.length > 0 ? countOf(tally.kind, tally.erased.length) : [],
   );
@@ -59,7 +60,9 @@ export function PreviewStep({ preview: { fileName, incoming, merge }, onImport, 
         </Row>
       }
     >
-      {!brings && <Banner tone="accent" message="There is nothing new in this file." />}
+      {!brings && erased.length === 0 && (
+        <Banner tone="accent" message="There is nothing new in this file." />
+      )}
       {profiles?.here && (
         <ProfileChoice
           here={profiles.here}
@@ -69,10 +72,10 @@ export function PreviewStep({ preview: { fileName, incoming, merge }, onImport, 
         />
       )}
       {conflicts.length > 0 && <Conflicts conflicts={conflicts} />}
-      {(tallies.length > 0 || (profiles && !profiles.here)) && (
+      {(tallies.length > 0 || bringsProfile) && (
         <Section title={span ?? 'In this file'}>
           <RowGroup>
-            {profiles && !profiles.here && (
+            {bringsProfile && (
               <ListRow
                 icon="person-outline"
                 title="Your profile"

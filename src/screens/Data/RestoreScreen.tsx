@@ -17,7 +17,7 @@ export function RestoreScreen() {
 
   return (
     <ImportFlow
-      title="Bring your past"
+      title="Restore or import"
       subtitle="Pick up where you left off, in Hodie or in another app."
       buttonKind="filled"
       onImported={(result) => {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useStores } from '../../contexts/stores';
 import { useAction } from '../../hooks/useAction';
@@ -15,7 +16,9 @@ type Step =
 
 /** The way from the file picker, through the preview, to stored records. */
 export function useImport(onImported?: (result: string) => void) {
-  const transfer = transferOf(useStores());
+  const stores = useStores();
+  const navigation = useNavigation();
+  const transfer = transferOf(stores);
   const [step, setStep] = useState<Step>({ at: 'start' });
 
   // A refusal stays on the screen, since it names a row that the user will go and look for.
@@ -25,7 +28,7 @@ export function useImport(onImported?: (result: string) => void) {
     } catch (error) {
       const refused = error instanceof Refusal;
       setStep({ at: 'start', refusal: refused ? error.message + assurance : undefined });
-      if (!refused) throw error;
+      if (!refused || !navigation.isFocused()) throw error;
     }
   });
 
@@ -57,7 +60,8 @@ export function useImport(onImported?: (result: string) => void) {
       run(async () => {
         const applied = await transfer.apply(incoming, answers, begin('storing', fileName));
         const result = describeApplied(applied);
-        onImported?.(result);
+        if (navigation.isFocused()) onImported?.(result);
+        else stores.notices.show(result);
         return { at: 'start', result };
       }),
   };

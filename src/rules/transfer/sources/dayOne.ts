@@ -80,7 +80,7 @@ function notesOn(originals: Original[]) {
     ...noteOn(
       originals.filter(({ location, weather, starred }) => location || weather || starred).length,
       NOUNS.entries,
-      (entries) => `Places, weather and stars can't come along. That concerns ${entries}.`,
+      (entries) => `The place, weather or star on ${entries} can't come along.`,
     ),
   ];
 }

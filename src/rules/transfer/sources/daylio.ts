@@ -39,7 +39,7 @@ const label = (cell: string) => cell.normalize().trim();
 export const readDaylio: Source = async (files, reading) => {
   const [table, second] = files.flatMap((file) => {
     const found = findTable(file, COLUMNS);
-    return found?.columns.has('full_date') || found?.columns.has('activities') ? found : [];
+    return found && (found.columns.has('full_date') || found.columns.size > 3) ? found : [];
   });
   if (!table) return null;
   if (second) {

@@ -25,8 +25,9 @@ function recognise(file: TextFile): Found | undefined {
     const table = findTable(file, Object.keys(format.columns));
     if (table?.columns.has(format.mark)) return { format, table };
   }
-  if (named) throw new Refusal(`${file.path} has no header row with a ${named.mark} column.`);
-  return undefined;
+  if (!named) return undefined;
+  const fault = file.text().trim() ? `has no header row with a ${named.mark} column` : 'is empty';
+  throw new Refusal(`${file.path} ${fault}.`);
 }
 
 function findTables(files: TextFile[]): Found[] {

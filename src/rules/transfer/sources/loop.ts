@@ -3,7 +3,7 @@ import { dayOf, type Day } from '../../days';
 import { Refusal } from '../../errors';
 import { HABIT_NAME_LIMIT, newHabit } from '../../records/habit';
 import { preview } from '../../text';
-import { asKeyword, flag, optional, wholeNumber, type CellReader } from '../cells';
+import { asKeyword, decimal, flag, optional, wholeNumber, type CellReader } from '../cells';
 import { createIdSeries } from '../derivedId';
 import { noteOn, type Source } from '../incoming';
 import { NOUNS } from '../lists';
@@ -18,21 +18,11 @@ const COLUMNS = [
 ];
 
 // A folder's name loses letters, so only its number tells whose it is.
-const MARKS_PATH = /(?:^|[/\\])(\d{3})(?: [^/\\]*)?[/\\]checkmarks\.csv$/i;
+const MARKS_PATH = /^(\d+)(?: [^/\\]*)?[/\\]checkmarks\.csv$/i;
 
 const habitName: CellReader<string> = {
   expects: 'a name',
   read: (cell) => cell.normalize().trim() || undefined,
-};
-
-const targetAmount: CellReader<number | null> = {
-  expects: 'a plain number',
-  read(cell) {
-    if (!cell.trim()) return null;
-    // 1,000 could be one or a thousand.
-    const isClear = /^\d+(\.\d+(E\d+)?|,\d\d?)?$/i.test(cell.trim());
-    return isClear ? Number(cell.replace(',', '.')) : undefined;
-  },
 };
 
 const readOriginal = ({ read, text }: Row<(typeof COLUMNS)[number]>) => ({
@@ -45,7 +35,7 @@ const readOriginal = ({ read, text }: Row<(typeof COLUMNS)[number]>) => ({
     parseInt(text('FrequencyNumerator') || text('NumRepetitions') || '1', 10) >=
     parseInt(text('FrequencyDenominator') || text('Interval') || '1', 10),
   target: {
-    amount: read('Target Value', targetAmount),
+    amount: read('Target Value', optional(decimal)),
     atMost: /most/.test(asKeyword(text('Target Type'))),
   },
 });
@@ -134,8 +124,9 @@ export const readLoop: Source = async (files, reading) => {
   const table = list && findTable(list, COLUMNS);
   if (!table?.columns.has('Position')) return null;
 
+  const root = table.file.path.length - table.file.name.length;
   const folders = new Map(
-    files.map((file) => [Number(MARKS_PATH.exec(file.path)?.[1]), file] as const),
+    files.map((file) => [Number(MARKS_PATH.exec(file.path.slice(root))?.[1]), file] as const),
   );
   const nextId = createIdSeries('loop');
   const listed = await mapRows(

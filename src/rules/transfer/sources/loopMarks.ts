@@ -25,7 +25,7 @@ export interface Target {
 }
 
 const markValue: CellReader<number> = {
-  expects: "one of Loop's values",
+  expects: "one of Loop's marks or a plain whole number",
   read: (cell, readDay) => VALUES_BY_NAME.get(asKeyword(cell)) ?? wholeNumber.read(cell, readDay),
 };
 
