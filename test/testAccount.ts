@@ -45,6 +45,7 @@ export async function openTestAccount(
             return () => {};
           },
         },
+        storeReview: { request: succeeds() },
         reminders: { cancelAll: succeeds() },
         widgets: { clear: succeeds() },
         files: { clear: succeeds() },

@@ -43,3 +43,11 @@ test('after a lost answer it goes again under the same id, and holds up no other
   await jest.advanceTimersByTimeAsync(5000);
   expect(app.api.sendFeedback.mock.calls.map(([, body]) => body)).toEqual([first, second, first]);
 });
+
+test("the store's review prompt follows any rating, but not the report of a reply", async () => {
+  const app = await open();
+  await app.feedback.queue(note('This reply was unkind'), { reporting: true });
+  expect(app.services.storeReview.request).not.toHaveBeenCalled();
+  for (const rating of [null, 1, 5]) await app.feedback.queue({ ...note('Words'), rating });
+  expect(app.services.storeReview.request).toHaveBeenCalledTimes(3);
+});

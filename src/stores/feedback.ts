@@ -43,9 +43,11 @@ export function createFeedback(core: Core, account: Account) {
     outbox,
 
     /** Resolves once it is in the queue. It is sent as soon as the user is signed in and online. */
-    async queue(body: FeedbackBody) {
+    async queue(body: FeedbackBody, { reporting = false } = {}) {
       const outcome = await outbox.put({ ...body, status: 'queued', sentAt: null });
       void errand.run();
+      // The stores forbid asking only those who are pleased, so the rating plays no part.
+      if (!reporting) core.services.storeReview.request().catch(core.activity.logCrash);
       return outcome;
     },
 

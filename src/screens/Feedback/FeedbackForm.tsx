@@ -19,7 +19,7 @@ import { RatingField } from './RatingField';
 
 export function FeedbackForm({ id, reported }: { id: string; reported?: string }) {
   const { navigate } = useNavigation();
-  const { account, feedback, activity, services } = useStores();
+  const { account, feedback, activity } = useStores();
   const signedIn = useSelect(account, selectSignedIn);
   const waiting = useSelect(feedback.outbox, (view) => queuedIn(view).length);
   const reporting = reported !== undefined;
@@ -27,11 +27,11 @@ export function FeedbackForm({ id, reported }: { id: string; reported?: string }
   const form = useForm(
     feedbackFormSchema,
     { text: reporting ? reportOf(reported) : '', rating: null as number | null, attachLog: false },
-    async ({ text, rating, attachLog }) => {
-      await feedback.queue({ id, text, rating, log: attachLog ? activity.entries() : undefined });
-      // The stores forbid asking only those who are pleased, so the rating plays no part.
-      if (!reporting) await services.storeReview.request().catch(activity.logCrash);
-    },
+    ({ text, rating, attachLog }) =>
+      feedback.queue(
+        { id, text, rating, log: attachLog ? activity.entries() : undefined },
+        { reporting },
+      ),
   );
   const guard = useLeaveGuard(form.changed);
 
