@@ -13,9 +13,7 @@ export function SearchScreen() {
   const books = useUnlockedBooks();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
-  const [index, attempt] = useLoaded(
-    useCallback(async () => (await Promise.all(books.map(loadSearchIndex))).flat(), [books]),
-  );
+  const [index, attempt] = useLoaded(useCallback(() => loadSearchIndex(books), [books]));
 
   const answer = index ? (
     <SearchResults index={index} query={query} />

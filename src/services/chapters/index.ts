@@ -1,12 +1,9 @@
-import { Asset } from 'expo-asset';
 import type { Block } from '../../rules/library/blocks';
 import type { Book, Chapter } from '../../rules/library/book';
 import { holdsExcerpt } from '../../rules/library/excerpts';
 import { searchable } from '../../rules/library/search';
+import { readChapterFile } from './files';
 import { parseChapter } from './markdown';
-import { readAsset } from './readAsset';
-
-const files = require.context('../../../assets/books', true, /\.md$/);
 
 /** Loads once for each key. A failure is forgotten, so that it can be tried again. */
 function remembered<Key extends object, Value>(load: (key: Key) => Promise<Value>) {
@@ -24,10 +21,7 @@ function remembered<Key extends object, Value>(load: (key: Key) => Promise<Value
 }
 
 export const loadChapter = remembered(async (chapter: Chapter): Promise<readonly Block[]> => {
-  const body =
-    'body' in chapter
-      ? chapter.body
-      : await readAsset(Asset.fromModule(files(`./${chapter.file}`)));
+  const body = 'body' in chapter ? chapter.body : await readChapterFile(chapter.file);
   return parseChapter(body, chapter.title);
 });
 
@@ -38,9 +32,16 @@ async function loadBlocks(chapters: readonly Chapter[]) {
   return (await Promise.all(loaded)).flat();
 }
 
-export const loadSearchIndex = remembered(async (book: Book) =>
+const indexBook = remembered(async (book: Book) =>
   (await loadBlocks(book.chapters)).map(({ chapter, block }) => searchable(book, chapter, block)),
 );
+
+/** A book at a time, so that frames and keystrokes get their turn in between. */
+export async function loadSearchIndex(books: readonly Book[]) {
+  const indexes = [];
+  for (const book of books) indexes.push(await indexBook(book));
+  return indexes.flat();
+}
 
 /** The passage's paragraph that holds the excerpt, or else its first. Null if there is none. */
 export async function loadPassage(book: Book, reference: string, excerpt?: string) {

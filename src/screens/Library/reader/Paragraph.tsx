@@ -1,4 +1,4 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useRef, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Text } from '../../../components/ui/Text';
 import { themedStyles } from '../../../contexts/theme';
@@ -23,6 +23,7 @@ export function Paragraph({ block, children }: { block: Block; children: ReactNo
     locateExcerpt(block.text, text),
   );
   const found = sought?.block === block ? sought.ranges : undefined;
+  const heldDown = useRef(false);
 
   // Not a Touchable: text that shrinks under the thumb at the start of a scroll is hard to read.
   return (
@@ -33,7 +34,15 @@ export function Paragraph({ block, children }: { block: Block; children: ReactNo
       aria-label={saved.length > 0 ? `Has a highlight. ${block.text}` : undefined}
       accessibilityHint="Highlight, copy or share its sentences"
       onPress={() => onPick(block)}
-      onLongPress={() => onPick(block)}
+      onLongPress={() => {
+        heldDown.current = true;
+        onPick(block);
+      }}
+      onTouchEnd={(event) => {
+        // A browser would click whatever part of the sheet is now under the finger.
+        if (heldDown.current && event.cancelable) event.preventDefault();
+        heldDown.current = false;
+      }}
       unstable_pressDelay={120}
       style={({ pressed }) => [
         styles.paragraph,

@@ -3,7 +3,7 @@ import { useStores } from '../../../contexts/stores';
 
 const PAUSE_MS = 400;
 
-/** Saves the position at each pause, and on leaving the screen or the app. Null saves nothing. */
+/** Saves the position, unless null, on opening, at each pause, and on leaving the screen or the app. */
 export function useSavePosition(bookId: string, chapterId: string, offset: number | null) {
   const { records, activity, services } = useStores();
   const unsaved = useRef<number | null>(null);
@@ -24,6 +24,7 @@ export function useSavePosition(bookId: string, chapterId: string, offset: numbe
   }, [offset, save]);
 
   useEffect(() => {
+    save();
     const stop = services.lifecycle.onLeave(() => save());
     return () => {
       stop();
