@@ -121,12 +121,12 @@ test('a highlight is made by keyboard, going on from where the link landed', asy
   await app.open('/passage/handbook/42');
   await expect(app.text('Next chapter')).toBeVisible();
   await page.keyboard.press('Tab');
-  await expect(page.getByRole('button', { name: 'two handles' })).toBeFocused();
+  await expect(page.getByRole('button', { name: 'Start from there' })).toBeFocused();
   await page.keyboard.press('Enter');
-  await sentence(page, 'two handles').press('Space');
+  await sentence(page, 'Each time').press('Space');
   await app.button('Save highlight').press('Enter');
   await app.button('Copy highlight').press('Escape');
-  await expect(page.getByRole('button', { name: /^Has a highlight. Every/ })).toBeFocused();
+  await expect(page.getByRole('button', { name: /^Has a highlight. Start/ })).toBeFocused();
 });
 
 test.describe('on a touch screen', () => {

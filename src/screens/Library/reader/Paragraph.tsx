@@ -31,7 +31,6 @@ export function Paragraph({ block, children }: { block: Block; children: ReactNo
       ref={(view) => track(block, view)}
       testID="paragraph"
       role="button"
-      aria-label={saved.length > 0 ? `Has a highlight. ${block.text}` : undefined}
       accessibilityHint="Highlight, copy or share its sentences"
       onPress={() => onPick(block)}
       onLongPress={() => {
@@ -50,7 +49,7 @@ export function Paragraph({ block, children }: { block: Block; children: ReactNo
         pressed && styles.pressed,
       ]}
     >
-      {saved.length > 0 && <View style={styles.margin} />}
+      {saved.length > 0 && <View role="img" aria-label="Has a highlight." style={styles.margin} />}
       <MarksContext value={{ saved, found }}>
         <Text style={textStyle}>
           {block.marker && `${block.marker} `}

@@ -80,6 +80,7 @@ export function Reader({ book, chapter, blocks, sought, resumeAt = 0 }: Props) {
         testID="reader"
         tabIndex={0}
         onScroll={onScroll}
+        onScrollEndDrag={onScroll}
         onMomentumScrollEnd={onScroll}
         onContentSizeChange={hold}
         scrollEventThrottle={100}
