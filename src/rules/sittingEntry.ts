@@ -12,24 +12,21 @@ import { splitText } from './text';
 
 const bullet = ({ text, task }: Omit<Item, 'id'>) => `• ${text}${task ? ` (task: ${task})` : ''}`;
 
-/** A step's answer as plain text. */
-export function answerOf({ kind, text, items }: Step): string {
+function answerOf({ kind, text, items }: Step): string {
   const typed = text.trim();
   if (kind !== 'list') return typed;
   const unsorted = [...items.filter((item) => !item.side), ...(typed ? [{ text: typed }] : [])];
   const piles = SIDES.map((side) => {
     const pile = items.filter((item) => item.side === side).map(bullet);
-    return pile.length > 0 ? [`${SIDE_NAMES[side]}:`, ...pile] : [];
+    return pile.length > 0 ? ['', SIDE_NAMES[side], ...pile] : [];
   });
   return [unsorted.map(bullet), ...piles].flat().join('\n');
 }
 
-/** Each question that was answered, with its answer beneath. */
-export const bodyOf = (sitting: Sitting) =>
-  sitting.steps
-    .filter(isAnswered)
-    .map((step) => `${step.prompt}\n${answerOf(step)}`)
-    .join('\n\n');
+/** A question with its answer beneath, as plain text. */
+export const stepAsText = (step: Step) => `${step.prompt}\n${answerOf(step)}`;
+
+export const bodyOf = (sitting: Sitting) => sitting.steps.filter(isAnswered).map(stepAsText).join('\n\n');
 
 /** One entry, or several where the answers don't fit in one. Asking again gives the same ids. */
 export function entriesOf(sitting: Sitting) {
@@ -54,10 +51,11 @@ export function entriesOf(sitting: Sitting) {
 
 /** A body taken apart again at its questions. Whatever the user added or changed since is kept. */
 export function sectionsOf(body: string, steps: readonly { prompt: string }[]) {
+  const headings = [...steps.map(({ prompt }) => prompt), ...Object.values(SIDE_NAMES)];
   let current: { prompt?: string; lines: string[] } = { lines: [] };
   const sections = [current];
   for (const line of body.split('\n')) {
-    if (steps.some(({ prompt }) => prompt === line))
+    if (headings.includes(line))
       sections.push((current = { prompt: line, lines: [] }));
     else current.lines.push(line);
   }

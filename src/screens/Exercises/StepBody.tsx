@@ -6,7 +6,6 @@ import { Text } from '../../components/ui/Text';
 import { TextField } from '../../components/ui/TextField';
 import { ROUTINES } from '../../data/routines';
 import { isAnswered, withAnswer, type Sitting, type Step } from '../../rules/sitting';
-import { answerOf } from '../../rules/sittingEntry';
 import { space } from '../../theme/tokens';
 import { LazyPlayer } from '../Breathe/LazyPlayer';
 import type { BreathSession } from '../Breathe/useBreathSession';
@@ -87,7 +86,7 @@ export function StepBody(props: Props) {
         </Column>
       )}
       <Control {...props} />
-      {earlier && <EarlierAnswer prompt={earlier.prompt} answer={answerOf(earlier)} />}
+      {earlier && <EarlierAnswer step={earlier} />}
     </>
   );
 }

@@ -65,18 +65,12 @@ const PICTURES = {
   ],
 } satisfies Record<string, Course[]>;
 
-export function Picture({
-  name,
-  ground,
-}: {
-  name: keyof typeof PICTURES;
-  ground: 'accentSoft' | 'amberSoft';
-}) {
+export function Picture({ name }: { name: keyof typeof PICTURES }) {
   const colors = useColors();
   const courses: Course[] = PICTURES[name];
   return (
-    <View aria-hidden style={{ backgroundColor: colors[ground] }}>
-      <Svg width="100%" height={132} viewBox="0 0 160 120">
+    <View aria-hidden style={{ backgroundColor: colors.accentSoft }}>
+      <Svg width="100%" height={152} viewBox="10 0 140 120">
         {courses.map(({ d, pitch = PITCH, amber, opacity }) => (
           <Path
             key={d}

@@ -10,29 +10,21 @@ import { LastSevenDays } from './LastSevenDays';
 import { Picture } from './Picture';
 
 const PLACES = [
-  {
-    screen: 'Breathe',
+  { screen: 'Breathe',
     detail: 'For stress, focus and sleep',
     picture: 'rings',
-    ground: 'accentSoft',
   },
-  {
-    screen: 'Exercises',
+  { screen: 'Exercises',
     detail: 'Think it through, step by step',
     picture: 'porch',
-    ground: 'amberSoft',
   },
-  {
-    screen: 'Library',
+  { screen: 'Library',
     detail: 'The Stoics, in plain English',
     picture: 'book',
-    ground: 'amberSoft',
   },
-  {
-    screen: 'Moments',
+  { screen: 'Moments',
     detail: 'Quiet scenes and natural sound',
     picture: 'sunrise',
-    ground: 'accentSoft',
   },
 ] as const;
 
@@ -42,14 +34,14 @@ export default function PracticeScreen() {
   return (
     <TabScreen title="Practice" subtitle="A few minutes is enough.">
       <Row gap="md" wrap style={styles.grid}>
-        {PLACES.map(({ screen, detail, picture, ground }) => (
+        {PLACES.map(({ screen, detail, picture }) => (
           <Card
             key={screen}
             flush
             onPress={() => navigate(screen)}
             style={stacked ? styles.whole : styles.half}
           >
-            <Picture name={picture} ground={ground} />
+            <Picture name={picture} />
             <Column style={styles.words}>
               <Text variant="serifHeading">{screen}</Text>
               <Text variant="small" color="muted">

@@ -11,21 +11,23 @@ import Animated, {
 import { useTheme } from '../../../contexts/theme';
 import { FULLNESS, type Breath } from '../../../rules/breathing';
 import { radius, space } from '../../../theme/tokens';
+import { TileRing } from './TileRing';
 
 const LARGEST = 380;
-const SHARE_OF_HEIGHT = 0.36;
+const SHARE_OF_HEIGHT = 0.38;
 
 // From the halo inwards: each disc's size with empty and with full lungs. The halo opens furthest.
 const DISCS = [
-  { empty: 0.62, full: 1, opacity: 0.07 },
-  { empty: 0.52, full: 0.84, opacity: 0.1 },
-  { empty: 0.42, full: 0.66, opacity: 0.14 },
-];
+  { empty: 0.56, full: 0.9, color: 'card', opacity: 0.6 },
+  { empty: 0.47, full: 0.76, color: 'accentSoft', opacity: 1 },
+  { empty: 0.38, full: 0.6, color: 'accent', opacity: 0.2 },
+] as const;
 
 function Disc({
   fullness,
   empty,
   full,
+  color,
   opacity,
 }: (typeof DISCS)[number] & { fullness: SharedValue<number> }) {
   const { palette, reducedMotion } = useTheme();
@@ -33,13 +35,13 @@ function Disc({
     const eased = (1 - Math.cos(Math.PI * fullness.get())) / 2;
     // Without motion, the circle keeps its size and deepens in colour instead.
     return reducedMotion
-      ? { opacity: opacity * (0.4 + 0.8 * eased), transform: [{ scale: full }] }
+      ? { opacity: opacity * (0.3 + 0.7 * eased), transform: [{ scale: full }] }
       : { opacity, transform: [{ scale: empty + (full - empty) * eased }] };
   });
   return (
     <Animated.View
       testID="breath-disc"
-      style={[styles.round, { backgroundColor: palette.colors.accent }, breathing]}
+      style={[styles.round, { backgroundColor: palette.colors[color] }, breathing]}
     />
   );
 }
@@ -47,12 +49,13 @@ function Disc({
 interface Props {
   breath: Breath | null;
   moving: boolean;
+  /** How much of the session has passed, from 0 to 1. */
+  share: number;
   children: ReactNode;
 }
 
 /** The circle in its halo. React sets it going once a phase, and Reanimated draws the frames. */
-export function Circle({ breath, moving, children }: Props) {
-  const { accent } = useTheme().palette.colors;
+export function Circle({ breath, moving, share, children }: Props) {
   const { width, height } = useWindowDimensions();
   const size = Math.min(LARGEST, width - 2 * space.gutter, height * SHARE_OF_HEIGHT);
   const fullness = useSharedValue(0);
@@ -73,7 +76,7 @@ export function Circle({ breath, moving, children }: Props) {
 
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
-      <View style={[styles.round, styles.rim, { borderColor: accent }]} />
+      <TileRing share={share} />
       {DISCS.map((disc) => (
         <Disc key={disc.full} fullness={fullness} {...disc} />
       ))}
@@ -85,5 +88,4 @@ export function Circle({ breath, moving, children }: Props) {
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center' },
   round: { position: 'absolute', width: '100%', height: '100%', borderRadius: radius.pill },
-  rim: { borderWidth: 1, opacity: 0.2 },
 });

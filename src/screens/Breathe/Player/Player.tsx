@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { SceneSound } from '../../../components/domain/SceneSound';
 import { Icon } from '../../../components/ui/Icon';
 import { Column, Row } from '../../../components/ui/Layout';
-import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { sessionSeconds } from '../../../rules/breathing';
@@ -42,7 +41,7 @@ export function Player({
     <>
       {running && <StayAwake />}
       <Column gap="card" style={styles.stage}>
-        <Circle breath={breath} moving={running}>
+        <Circle breath={breath} moving={running} share={activeMs / 1000 / sessionSeconds(rhythm)}>
           {running && breath ? (
             <Text variant="figure">{Math.ceil(breath.phaseMsLeft / 1000)}</Text>
           ) : (
@@ -57,21 +56,9 @@ export function Player({
           <Text variant="title" centered role="status" testID="breath-phase">
             {label}
           </Text>
-          {status === 'ready' ? (
-            <Text variant="small" color="muted" centered>
-              Breathe gently. If you feel dizzy, stop and breathe as usual.
-            </Text>
-          ) : (
-            <Column gap="md" style={styles.progress}>
-              <Text variant="small" color="muted" centered>
-                Cycle {breath?.cycle ?? rhythm.cycles} of {rhythm.cycles}
-              </Text>
-              <ProgressBar
-                label="Session"
-                share={Math.min(1, activeMs / 1000 / sessionSeconds(rhythm))}
-              />
-            </Column>
-          )}
+<Text variant="small" color="muted" centered>
+{status === 'ready' ? 'Breathe gently. If you feel dizzy, stop and breathe as usual.' : `Cycle ${breath?.cycle ?? rhythm.cycles} of ${rhythm.cycles}`}
+</Text>
         </Column>
       </Column>
       <Row wrap style={styles.controls}>
@@ -86,6 +73,5 @@ const styles = StyleSheet.create({
   stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   // Tall enough for either state, so that the circle stays put as the session starts.
   words: { alignItems: 'center', minHeight: 84, maxWidth: 240 },
-  progress: { minWidth: 132 },
   controls: { justifyContent: 'center' },
 });

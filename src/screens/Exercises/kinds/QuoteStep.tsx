@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { Mark } from '../../../components/domain/Mark';
-import { Card } from '../../../components/ui/Card';
 import { Column } from '../../../components/ui/Layout';
 import { Text } from '../../../components/ui/Text';
 import { useStores } from '../../../contexts/stores';
@@ -13,7 +12,7 @@ export function QuoteStep({ day }: { day: Day }) {
   usePlayerPreload();
   if (!quote) return null;
   return (
-    <Card style={styles.card}>
+    <Column gap="gutter" style={styles.centre}>
       <Mark size={28} />
       <Text variant="quote" centered>
         {quote.text}
@@ -26,16 +25,10 @@ export function QuoteStep({ day }: { day: Day }) {
           {quote.source}
         </Text>
       </Column>
-    </Card>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.gutter,
-    padding: space.gutter,
-  },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.md },
 });

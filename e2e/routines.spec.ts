@@ -1,0 +1,104 @@
+import { newTask } from '../src/rules/records/goal';
+import { newHabit } from '../src/rules/records/habit';
+import { expect, test, TODAY } from './support/app';
+import { answer, untilStored } from './support/practice';
+
+const card = (page) => page.getByTestId('routine-card');
+
+async function comeBackAt(time, { app, page }) {
+  await app.setInFront(false);
+  await page.clock.setSystemTime(time);
+  await app.setInFront(true);
+}
+
+test('a whole day: morning routine, a habit, a task, evening review, the next morning', async ({
+  app,
+  page,
+}) => {
+  const tools = { app, page };
+  const box = (name) => page.getByRole('checkbox', { name });
+  const made = new Date('2025-06-01T08:00:00Z');
+  await app.open('/today', {
+    now: `${TODAY}T07:00:00Z`,
+    records: {
+      habits: ['Walk', 'Stretch'].map((name) => newHabit({ id: name, name }, made)),
+      tasks: [newTask({ id: 'task', title: 'Post the letter', dueDate: TODAY }, made)],
+    },
+  });
+  const quote = await page.getByTestId('daily-quote').textContent();
+
+  await card(page).click();
+  await expect(app.text('A thought for today')).toBeVisible();
+  await expect(app.text(quote)).toBeVisible();
+  await app.button('Next').click();
+  await expect(app.text('Settle in')).toBeVisible();
+  await app.button('Start').click();
+  await page.clock.fastForward(60_000);
+  await answer(tools, 'What matters today?', 'Listening to Ada.');
+  await answer(tools, 'What may go wrong', 'I may interrupt.', 'Finish');
+  await expect(card(page)).toHaveText(/Done.*Morning routine/);
+
+  await comeBackAt(`${TODAY}T12:00:00Z`, tools);
+  await box('Walk').click();
+  await box('Post the letter').click();
+
+  await comeBackAt(`${TODAY}T21:00:00Z`, tools);
+  await expect(card(page)).toContainText('Look back');
+  await card(page).click();
+  await expect(app.text('Listening to Ada.')).toBeVisible();
+  await app.button('Next').click();
+  await answer(tools, 'What went badly?', 'I interrupted once.');
+  await answer(tools, 'What went well?', 'I noticed.');
+  await answer(tools, 'differently', 'Count to two.');
+  await page.getByRole('radio', { name: 'Good' }).click();
+  await app.button('Next').click();
+  await expect(page.getByRole('checkbox')).toHaveCount(1);
+  await box('Stretch').click();
+  await expect(box('Stretch')).toBeChecked();
+  await app.button('Finish').click();
+  await expect(card(page)).toContainText('Rest well');
+
+  await comeBackAt('2025-06-16T07:00:00Z', tools);
+  await expect(card(page)).toHaveText(/Your five minutes.*Morning routine/);
+  await expect(page.getByTestId('daily-quote')).not.toHaveText(quote);
+  await expect(box('Walk')).not.toBeChecked();
+  const stored = await app.stored();
+  expect(stored).toMatchObject({
+    entries: [
+      { exerciseId: 'morning', title: 'Morning routine', day: TODAY },
+      { exerciseId: 'evening', title: 'Evening review', day: TODAY, mood: 4 },
+    ],
+    practice: stored.entries.map(({ id, exerciseId }) => ({ entryId: id, refId: exerciseId })),
+    checks: Array(2).fill({ date: TODAY, done: true }),
+    tasks: [{ done: true }],
+  });
+  expect(stored.practice[0].seconds).toBeGreaterThanOrEqual(60);
+});
+
+test('an unfinished morning resumes after a kill, is shown back, and is kept overnight', async ({
+  app,
+  page,
+}) => {
+  await app.open('/routine/morning');
+  await app.button('Next').click();
+  await app.button('Skip').click();
+  await page.getByRole('textbox').fill('Half a thought');
+  await untilStored(page, 'Half a thought');
+
+  await app.restart();
+  await expect(card(page)).toContainText('step 3 of 4');
+  await card(page).click();
+  await expect(page.getByRole('textbox')).toHaveValue('Half a thought');
+  await app.button('Close').click();
+
+  await comeBackAt(`${TODAY}T21:00:00Z`, { app, page });
+  await app.text('Evening review').click();
+  await expect(app.text('Half a thought')).toBeVisible();
+
+  await page.clock.setSystemTime('2025-06-16T07:00:00Z');
+  await app.restart();
+  await expect(card(page)).toContainText('Your five minutes');
+  await expect
+    .poll(async () => (await app.stored()).entries)
+    .toMatchObject([{ day: TODAY, body: 'What matters today?\nHalf a thought' }]);
+});
