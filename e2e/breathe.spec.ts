@@ -159,17 +159,17 @@ test('a paid user makes, edits and deletes a pattern', async ({ app, page }) => 
   await app.text('Make a pattern').click();
   await field('Name').fill('On the train');
   await field('Exhale').fill('0');
-  await app.button('Save pattern').click();
+  await app.button('Save').click();
   await expect(app.text('A pattern needs an exhale of at least 1 second.')).toBeVisible();
   await field('Exhale').fill('7');
-  await app.button('Save pattern').click();
+  await app.button('Save').click();
 
   await app.text('Stress · 4-2-7 · 2 min').click();
   await app.button('Edit pattern').click();
   await field('Cycles').fill('2');
   await app.button('Close').click();
   await app.button('Keep editing').click();
-  await app.button('Save pattern').click();
+  await app.button('Save').click();
   await expect(app.text('Stress · 4-2-7 · 26 s')).toBeVisible();
   expect((await app.stored()).patterns).toMatchObject([{ name: 'On the train', cycles: 2 }]);
 

@@ -25,10 +25,12 @@ test('worries are sorted, one becomes a task, and all end as one entry and one l
   ]);
   expect(entries[0].body.split('\n')).toEqual([
     'What is worrying you?',
-    '', 'In my control',
+    '',
+    'In my control',
     '• The talk on Thursday',
     '• The call I owe Sam (task: Ring Sam)',
-    '', 'Not in my control',
+    '',
+    'Not in my control',
     '• Whether they will like it',
     '',
     'What will you tell yourself about the rest?',

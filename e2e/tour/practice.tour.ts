@@ -38,7 +38,7 @@ tour([
     name: 'breathe-own-pattern',
     path: '/pattern',
     setup: { paid: true },
-    steps: press('Save pattern'),
+    steps: press('Save'),
     shows: 'Enter a name.',
   },
   { name: 'exercises', path: '/exercises', shows: 'The view from above' },

@@ -39,7 +39,11 @@ export const ROUTINES = {
         prompt: 'What will you do differently?',
         hint: 'One change that tomorrow has room for.',
       },
-      { kind: 'mood', prompt: 'How did the day feel?', hint: 'Take it as a whole. It is weather, not a mark.' },
+      {
+        kind: 'mood',
+        prompt: 'How did the day feel?',
+        hint: 'Take it as a whole. No answer is wrong.',
+      },
       {
         kind: 'habits',
         prompt: 'Habits still open',

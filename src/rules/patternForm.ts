@@ -26,7 +26,7 @@ export const patternFormSchema = typedRhythmSchema.extend({
   goal,
 });
 
-export type PatternFields = Omit<BreathPattern, 'id' | 'premium'>;
+type PatternFields = Omit<BreathPattern, 'id' | 'premium'>;
 
 const BLANK: PatternFields = {
   name: '',

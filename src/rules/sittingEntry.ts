@@ -26,7 +26,8 @@ function answerOf({ kind, text, items }: Step): string {
 /** A question with its answer beneath, as plain text. */
 export const stepAsText = (step: Step) => `${step.prompt}\n${answerOf(step)}`;
 
-export const bodyOf = (sitting: Sitting) => sitting.steps.filter(isAnswered).map(stepAsText).join('\n\n');
+export const bodyOf = (sitting: Sitting) =>
+  sitting.steps.filter(isAnswered).map(stepAsText).join('\n\n');
 
 /** One entry, or several where the answers don't fit in one. Asking again gives the same ids. */
 export function entriesOf(sitting: Sitting) {
@@ -55,8 +56,7 @@ export function sectionsOf(body: string, steps: readonly { prompt: string }[]) {
   let current: { prompt?: string; lines: string[] } = { lines: [] };
   const sections = [current];
   for (const line of body.split('\n')) {
-    if (headings.includes(line))
-      sections.push((current = { prompt: line, lines: [] }));
+    if (headings.includes(line)) sections.push((current = { prompt: line, lines: [] }));
     else current.lines.push(line);
   }
   return sections

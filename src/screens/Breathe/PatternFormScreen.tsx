@@ -3,49 +3,41 @@ import { useState } from 'react';
 import type { BreathPattern } from '../../../contract/content/pattern';
 import { GoneScreen, LockedScreen } from '../../components/domain/DeadEnds';
 import { Button } from '../../components/ui/Button';
-import { ConfirmDialog, DiscardDialog } from '../../components/ui/ConfirmDialog';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { Field } from '../../components/ui/Field';
-import { Screen } from '../../components/ui/Screen';
 import { Segmented } from '../../components/ui/Segmented';
 import { TextField } from '../../components/ui/TextField';
 import { useStores } from '../../contexts/stores';
 import { useAction } from '../../hooks/useAction';
-import { useForm } from '../../hooks/useForm';
-import { useGoBack } from '../../hooks/useGoBack';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useParams } from '../../hooks/useParams';
 import { usePlan } from '../../hooks/usePlan';
-import { patternFormSchema, patternFormValues, type PatternFields } from '../../rules/patternForm';
+import { patternFormSchema, patternFormValues } from '../../rules/patternForm';
+import { FormScreen, useClosingForm } from '../Plan/FormScreen';
 import { RhythmFields } from './RhythmFields';
 import { usePatterns } from './usePatterns';
 import { GOALS } from './wording';
 
 function PatternForm({ pattern }: { pattern?: BreathPattern }) {
   const navigation = useNavigation();
-  const goBack = useGoBack();
   const { practice, records, notices, services } = useStores();
   const [id] = useState(() => pattern?.id ?? services.newId());
   const [deleting, setDeleting] = useState(false);
 
-  const form = useForm(patternFormSchema, patternFormValues(pattern), save);
-  const guard = useLeaveGuard(form.changed);
-
-  async function save(fields: PatternFields): Promise<void> {
+  const form = useClosingForm(patternFormSchema, patternFormValues(pattern), async (fields) => {
     if ((await practice.savePattern({ ...fields, id })) === 'saved') notices.show('Pattern saved');
-    guard.release();
-    goBack();
-  }
+  });
 
   const remove = useAction(() => {
     setDeleting(false);
-    guard.release();
+    form.close();
+    // The pattern's own session lies beneath the form.
     navigation.dispatch(StackActions.popTo('Breathe'));
     return records.patterns.remove([id]);
   });
 
   return (
-    <Screen
-      closes
+    <FormScreen
+      form={form}
       title={pattern ? 'Edit pattern' : 'New pattern'}
       actions={
         pattern && (
@@ -58,14 +50,12 @@ function PatternForm({ pattern }: { pattern?: BreathPattern }) {
           />
         )
       }
-      footer={<Button label="Save pattern" size="large" busy={form.busy} onPress={form.submit} />}
     >
       <TextField label="Name" placeholder="Before a meeting" {...form.field('name')} />
       <Field label="Goal">
         <Segmented label="Goal" options={GOALS} {...form.field('goal')} />
       </Field>
       <RhythmFields values={form.values} field={form.field} />
-      <DiscardDialog {...guard.dialog} />
       <ConfirmDialog
         visible={deleting}
         title="Delete this pattern?"
@@ -75,7 +65,7 @@ function PatternForm({ pattern }: { pattern?: BreathPattern }) {
         onConfirm={remove.run}
         onCancel={() => setDeleting(false)}
       />
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -10,22 +10,10 @@ import { LastSevenDays } from './LastSevenDays';
 import { Picture } from './Picture';
 
 const PLACES = [
-  { screen: 'Breathe',
-    detail: 'For stress, focus and sleep',
-    picture: 'rings',
-  },
-  { screen: 'Exercises',
-    detail: 'Think it through, step by step',
-    picture: 'porch',
-  },
-  { screen: 'Library',
-    detail: 'The Stoics, in plain English',
-    picture: 'book',
-  },
-  { screen: 'Moments',
-    detail: 'Quiet scenes and natural sound',
-    picture: 'sunrise',
-  },
+  { screen: 'Breathe', detail: 'For stress, focus and sleep', picture: 'rings' },
+  { screen: 'Exercises', detail: 'Think it through, step by step', picture: 'porch' },
+  { screen: 'Library', detail: 'The Stoics, in plain English', picture: 'book' },
+  { screen: 'Moments', detail: 'Quiet scenes and natural sound', picture: 'sunrise' },
 ] as const;
 
 export default function PracticeScreen() {

@@ -56,9 +56,11 @@ export function Player({
           <Text variant="title" centered role="status" testID="breath-phase">
             {label}
           </Text>
-<Text variant="small" color="muted" centered>
-{status === 'ready' ? 'Breathe gently. If you feel dizzy, stop and breathe as usual.' : `Cycle ${breath?.cycle ?? rhythm.cycles} of ${rhythm.cycles}`}
-</Text>
+          <Text variant="small" color="muted" centered>
+            {status === 'ready'
+              ? 'Breathe gently. If you feel dizzy, stop and breathe as usual.'
+              : `Cycle ${breath?.cycle ?? rhythm.cycles} of ${rhythm.cycles}`}
+          </Text>
         </Column>
       </Column>
       <Row wrap style={styles.controls}>

@@ -9,7 +9,8 @@ const RADIUS = 99;
 // Each tile is a short, wide stroke towards the centre. They run clockwise from the top.
 const TILES = Array.from({ length: COUNT }, (_, at) => {
   const angle = (2 * Math.PI * at) / COUNT;
-  const point = (r: number) => `${(r * Math.sin(angle)).toFixed(2)} ${(-r * Math.cos(angle)).toFixed(2)}`;
+  const point = (r: number) =>
+    `${(r * Math.sin(angle)).toFixed(2)} ${(-r * Math.cos(angle)).toFixed(2)}`;
   return `M${point(RADIUS)}L${point(RADIUS - TILE)}`;
 });
 
