@@ -82,8 +82,10 @@ export const newSitting = (guide: Guide, newId: () => string, now = new Date()):
   updatedAt: now.toISOString(),
 });
 
-export const isAnswered = ({ kind, text, items }: Step) =>
-  (kind === 'text' || kind === 'list') && (text.trim() !== '' || items.length > 0);
+export const isWritten = ({ kind }: Step) => kind === 'text' || kind === 'list';
+
+export const isAnswered = (step: Step) =>
+  isWritten(step) && (step.text.trim() !== '' || step.items.length > 0);
 
 export const hasAnswers = (sitting: Sitting) =>
   sitting.mood !== null || sitting.steps.some(isAnswered);

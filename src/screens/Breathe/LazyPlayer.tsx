@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Loading } from '../../components/ui/EmptyState';
 import { useStores } from '../../contexts/stores';
+import { motion } from '../../theme/tokens';
 import type { BreathSession } from './useBreathSession';
 
 let loaded: typeof import('./Player/Player') | undefined;
@@ -8,12 +9,12 @@ let loaded: typeof import('./Player/Player') | undefined;
 // The only way to Reanimated. A second import of the player would move it into start-up.
 const loadPlayer = async () => (loaded ??= await import('./Player/Player'));
 
-/** Fetches the player while the user is still on the screen before it. */
+/** Fetches the player once the screen before it has settled. */
 export function usePlayerPreload() {
   const { activity } = useStores();
   useEffect(() => {
-    const request = requestIdleCallback(() => void loadPlayer().catch(activity.logCrash));
-    return () => cancelIdleCallback(request);
+    const timer = setTimeout(() => loadPlayer().catch(activity.logCrash), motion.riseMs);
+    return () => clearTimeout(timer);
   }, [activity]);
 }
 

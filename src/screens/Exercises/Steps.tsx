@@ -1,22 +1,20 @@
-import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, type ScrollView } from 'react-native';
+import { useState } from 'react';
 import { Button } from '../../components/ui/Button';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { Column, Row } from '../../components/ui/Layout';
-import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Screen } from '../../components/ui/Screen';
-import { Text } from '../../components/ui/Text';
 import { useStores } from '../../contexts/stores';
 import { MORNING_BREATH } from '../../data/routines';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useGoBack } from '../../hooks/useGoBack';
-import { hasAnswers, movedTo, placeIn, type Sitting } from '../../rules/sitting';
-import { space } from '../../theme/tokens';
+import { hasAnswers, isWritten, movedTo, type Sitting } from '../../rules/sitting';
 import { SessionButton } from '../Breathe/SessionButton';
 import { useBreathSession } from '../Breathe/useBreathSession';
 import { StepBody } from './StepBody';
+import { StepProgress } from './StepProgress';
 import { useSitting } from './useSitting';
+import { useStepScroll } from './useStepScroll';
 
 interface Props {
   open(): Sitting;
@@ -29,8 +27,7 @@ export function Steps({ open, onFinished }: Props) {
   const goBack = useGoBack();
   const { sitting, change, end } = useSitting(open);
   const [discarding, setDiscarding] = useState(false);
-  const scroll = useRef<ScrollView>(null);
-  const { at, steps, title } = sitting;
+  const { at, steps } = sitting;
   const step = steps[at];
   if (!step) throw new Error('A sitting is past its last step');
 
@@ -58,9 +55,8 @@ export function Steps({ open, onFinished }: Props) {
   );
 
   useAnnouncement(step.prompt);
-  useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [at]);
+  const scroll = useStepScroll(at, isWritten(step));
 
-  const place = placeIn(sitting);
   const onward =
     at === steps.length - 1
       ? { label: 'Finish', busy: finish.busy, onPress: finish.run }
@@ -102,19 +98,7 @@ export function Steps({ open, onFinished }: Props) {
         </Row>
       }
     >
-      {step.kind !== 'intro' && (
-        <Column gap="sm" style={styles.progress}>
-          <Row spread wrap>
-            <Text variant="caption" color="muted" style={styles.title}>
-              {title}
-            </Text>
-            <Text variant="caption" color="muted">
-              {place.number} of {place.count}
-            </Text>
-          </Row>
-          <ProgressBar label={title} share={place.number / place.count} />
-        </Column>
-      )}
+      {step.kind !== 'intro' && <StepProgress sitting={sitting} />}
       <StepBody key={at} {...{ sitting, step, change, breath }} />
       <ConfirmDialog
         visible={discarding}
@@ -128,5 +112,3 @@ export function Steps({ open, onFinished }: Props) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ progress: { marginTop: space.sm }, title: { flexShrink: 1 } });

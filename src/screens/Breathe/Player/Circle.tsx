@@ -9,12 +9,13 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { useTheme } from '../../../contexts/theme';
+import { useLargeText } from '../../../hooks/useLargeText';
 import { FULLNESS, type Breath } from '../../../rules/breathing';
 import { radius, space } from '../../../theme/tokens';
 import { TileRing } from './TileRing';
 
 const LARGEST = 380;
-const SHARE_OF_HEIGHT = 0.38;
+const SHARE_OF_HEIGHT = { usual: 0.38, besideLargeText: 0.3 };
 
 // From the halo inwards: each disc's size with empty and with full lungs. The halo opens furthest.
 const DISCS = [
@@ -57,7 +58,8 @@ interface Props {
 /** The circle in its halo. React sets it going once a phase, and Reanimated draws the frames. */
 export function Circle({ breath, moving, share, children }: Props) {
   const { width, height } = useWindowDimensions();
-  const size = Math.min(LARGEST, width - 2 * space.gutter, height * SHARE_OF_HEIGHT);
+  const tallest = height * SHARE_OF_HEIGHT[useLargeText() ? 'besideLargeText' : 'usual'];
+  const size = Math.min(LARGEST, width - 2 * space.gutter, tallest);
   const fullness = useSharedValue(0);
 
   const follow = useEffectEvent(() => {
