@@ -9,6 +9,7 @@ import { TextField } from '../../components/ui/TextField';
 import { RestartContext, useStores } from '../../contexts/stores';
 import { useForm } from '../../hooks/useForm';
 import { useSelect } from '../../hooks/useSelect';
+import type { AccountState } from '../../stores/account';
 import { deleteAll } from '../../stores/deleteAll';
 
 const WORD = 'DELETE';
@@ -17,17 +18,12 @@ const confirmationSchema = z.object({
   word: z.string().refine((typed) => typed.trim() === WORD, `Type ${WORD}, in capitals.`),
 });
 
-export default function DeleteAllScreen() {
+function Confirmation({ status, email }: AccountState) {
   const { navigate } = useNavigation();
   const stores = useStores();
   const restart = use(RestartContext);
-  const { status, email } = useSelect(stores.account);
   const accountStays = email !== null && status !== 'signedIn';
-  const form = useForm(confirmationSchema, { word: '' }, async () => {
-    await deleteAll(stores, restart);
-    // After a 401 the button wipes only the device, which a stray second tap must not do.
-    form.reset();
-  });
+  const form = useForm(confirmationSchema, { word: '' }, () => deleteAll(stores, restart));
   // Anything written elsewhere while the server is being asked would be wiped with the rest.
   usePreventRemove(form.busy, () => stores.notices.show('Deleting. This takes a moment.'));
 
@@ -84,4 +80,10 @@ export default function DeleteAllScreen() {
       </RowGroup>
     </Screen>
   );
+}
+
+export default function DeleteAllScreen() {
+  const account = useSelect(useStores().account);
+  // After a 401 the button wipes only the device, so the word must be typed anew.
+  return <Confirmation key={account.status} {...account} />;
 }
