@@ -76,14 +76,14 @@ test("weeks with practice are tinted, and a year and then a week lead to that we
   });
   await expect.poll(() => tileCount(page, 'practised')).toBe(3);
   await app.button('Revisit a week').click();
-  await expect(app.button('Week of 20 June 2025')).toBeDisabled();
+  await expect(app.button('Week of 20 Jun 2025')).toBeDisabled();
   await app.button('Age 35 · 2025').click();
   await app.button('Age 31, 2021, with practice').click();
-  await app.button('Week of 31 December 2021, with practice').click();
+  await app.button('Week of 31 Dec 2021, with practice').click();
   await expect(page.getByTestId('memento')).toHaveText([/6 Jan 2022.*64 s/, /31 Dec 2021/]);
   await app.button('Back').click();
   await app.button('Previous year').click();
-  await app.button('Week of 1 January 2021').click();
+  await app.button('Week of 1 Jan 2021').click();
   await expect(app.text('Nothing kept from this week')).toBeVisible();
 });
 

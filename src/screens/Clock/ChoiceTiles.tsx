@@ -8,7 +8,7 @@ import { radius, space } from '../../theme/tokens';
 interface Choice {
   title: string;
   detail: string;
-  /** The full name, for screen readers. */
+  /** The spoken name. It holds the visible words, so that voice control finds it. */
   label: string;
   practised: boolean;
   current: boolean;

@@ -39,10 +39,11 @@ function Weeks({ birthDate, weeks, now }: { birthDate: Day; weeks: number[]; now
   const practised = usePractisedWeeks(birthDate, { from, to: addDays(from, weeks.length * 7 - 1) });
   const choices = weeks.map((week) => {
     const start = firstDayOfWeek(birthDate, week);
+    const [date, month] = [Number(start.slice(8)), formatDay(start, 'monthShort')];
     return {
-      title: String(Number(start.slice(8))),
-      detail: formatDay(start, 'monthShort'),
-      label: `Week of ${formatDay(start, 'long')}`,
+      title: String(date),
+      detail: month,
+      label: `Week of ${date} ${month} ${yearOf(start)}`,
       practised: !!practised?.has(week),
       current: week === now,
       disabled: week > now,
