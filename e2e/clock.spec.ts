@@ -1,5 +1,6 @@
 import { sampleProfile } from '../dev/sample/sampleRecords';
 import { DELETED, entryOn, practiceOn } from '../test/pastRecords';
+import { settle } from './support/accessChecks';
 import { expect, test } from './support/app';
 import { tileCount } from './support/weekGrid';
 
@@ -89,7 +90,10 @@ test("weeks with practice are tinted, and a year and then a week lead to that we
 
 test('a tap on the grid opens the year under the finger', async ({ app, page }) => {
   await app.open('/clock');
-  const { x, y, height } = await app.text('20', { exact: true }).boundingBox();
+  const twenty = app.text('20', { exact: true });
+  await expect(twenty).toBeVisible();
+  await settle(page);
+  const { x, y, height } = await twenty.boundingBox();
   await page.mouse.click(x + 150, y + height);
   await expect(page).toHaveURL(/\/clock\/age\/2[0-4]$/);
 });

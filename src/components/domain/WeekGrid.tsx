@@ -10,7 +10,7 @@ import { Text } from '../ui/Text';
 
 const TILE = { size: 8, gap: 2, radius: 2 };
 const STEP = TILE.size + TILE.gap;
-const HALO = 15;
+const HALO = 16;
 const AGES_WIDTH = 42;
 const COLUMNS = 52;
 const WIDTH = AGES_WIDTH + tilesExtent(COLUMNS, TILE) + HALO;
@@ -72,7 +72,7 @@ export function WeekGrid({ years, thisWeek, practised, filling }: Props) {
   const viewBox = `${-AGES_WIDTH} ${-HALO} ${WIDTH} ${height}`;
   const downTo = (row: number) => `${(100 * (HALO + row * STEP)) / height}%` as const;
   const { column, row } = now[0] ?? { column: 0, row: 0 };
-  const halo = { cx: column * STEP + TILE.size / 2, cy: row * STEP + TILE.size / 2, r: HALO - 2 };
+  const halo = { cx: column * STEP + TILE.size / 2, cy: row * STEP + TILE.size / 2, r: HALO - 1 };
   const weeksAhead = (years.at(-1)?.weeks.at(-1) ?? thisWeek) - thisWeek;
   const facts = [
     `${formatCount(thisWeek, 'week')} lived`,
@@ -105,7 +105,13 @@ export function WeekGrid({ years, thisWeek, practised, filling }: Props) {
               fillOpacity={practised ? TILE_OPACITY.lived : 1}
             />
             <Path testID="weeks-practised" d={tinted} fill={colors.accent} />
-            <Circle {...halo} fill={colors.card} stroke={colors.amber} strokeWidth={2} />
+            <Circle
+              {...halo}
+              fill={colors.amber}
+              fillOpacity={0.25}
+              stroke={colors.amber}
+              strokeWidth={2}
+            />
             <Path
               d={tilesPath(now, TILE)}
               fill={colors.amber}

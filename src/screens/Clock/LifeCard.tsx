@@ -21,18 +21,19 @@ export function LifeCard({ birthDate, lifespanYears }: Life) {
   const navigation = useNavigation();
   const { accent, amber } = useColors();
   const today = useToday();
-  const { weeksLived, yearsLived } = lifeClock({ birthDate, lifespanYears }, today);
+  const { weeksLived } = lifeClock({ birthDate, lifespanYears }, today);
   const years = useMemo(
     () => lifeYears({ birthDate, lifespanYears }, weeksLived),
     [birthDate, lifespanYears, weeksLived],
   );
   const practised = usePractisedWeeks(birthDate, { from: birthDate, to: today });
-  const gridHeight = useRef(1);
+  const grid = useRef<View>(null);
+  const thisYear = years.findIndex(({ weeks }) => weeks.includes(weeksLived));
 
   const openYear = (age: number) =>
-    navigation.navigate('LifeYear', { age: String(Math.min(age, yearsLived)) });
-  const openTouchedYear = ({ nativeEvent }: GestureResponderEvent) =>
-    openYear(ageAt(years, nativeEvent.locationY / gridHeight.current));
+    navigation.navigate('LifeYear', { age: String(Math.min(age, thisYear)) });
+  const openTouchedYear = ({ nativeEvent: { locationY } }: GestureResponderEvent) =>
+    grid.current?.measure((_x, _y, _width, height) => openYear(ageAt(years, locationY / height)));
 
   const legend = [
     { name: 'Lived', backgroundColor: accent, opacity: TILE_OPACITY.lived },
@@ -57,14 +58,14 @@ export function LifeCard({ birthDate, lifespanYears }: Life) {
       </View>
       {/* A short cut for fingers. The button below leads to every year too. */}
       <View
-        onLayout={({ nativeEvent }) => (gridHeight.current = nativeEvent.layout.height)}
+        ref={grid}
         onStartShouldSetResponder={() => true}
         onResponderRelease={openTouchedYear}
         style={styles.grid}
       >
         <WeekGrid years={years} thisWeek={weeksLived} practised={practised ?? NO_WEEKS} />
       </View>
-      <Button label="Revisit a week" kind="outlined" onPress={() => openYear(yearsLived)} />
+      <Button label="Revisit a week" kind="outlined" onPress={() => openYear(thisYear)} />
     </Card>
   );
 }
