@@ -51,10 +51,11 @@ export const wholeNumber = plain('a plain whole number', (cell, readDay) => {
   return Number.isInteger(value) ? value : undefined;
 });
 
-export const flag = plain<boolean>('true or false', (cell) => {
-  if (/^(true|yes|1)$/i.test(cell)) return true;
-  return /^(false|no|0)$/i.test(cell) ? false : undefined;
-});
+const FLAGS = new Map(
+  Object.entries({ true: true, yes: true, 1: true, false: false, no: false, 0: false }),
+);
+
+export const flag = plain<boolean>('true or false', (cell) => FLAGS.get(cell.toLowerCase()));
 
 // An apostrophe goes before what a spreadsheet could take for a formula, before empty text, which
 // would read as null, and before text that would itself look as if it had been given one.

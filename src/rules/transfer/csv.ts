@@ -70,7 +70,7 @@ export function readLines(file: TextFile, start: Start): Line[] {
         );
       }
       // A last cell without quotes has taken in the \r of its line's end.
-      if (/[^"]\r\n/.test(text.slice(cursor - 3, cursor))) {
+      if (text.startsWith('\r\n', cursor - 2) && text[cursor - 3] !== '"') {
         cells.push(cells.pop()?.replace(/\r$/, '') ?? '');
       }
       if (!cells.some((cell) => cell.trim())) return;

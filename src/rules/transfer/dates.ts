@@ -1,6 +1,7 @@
 import { parse } from 'date-fns/parse';
-import { addDays, dayOf, typedDaySchema, type Day } from '../days';
+import { addDays, dayOf, daySchema, typedDaySchema, type Day } from '../days';
 import { Refusal } from '../errors';
+import { remembered } from '../remembered';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 
@@ -51,13 +52,33 @@ export function readingsOf(cell: string): Partial<Record<DateOrder, Day>> {
 }
 
 /** The order shown by the first date that can be read only one way, such as 31/01/2024. */
-export function orderShownBy(cells: string[]): DateOrder | undefined {
+function orderShownBy(cells: string[]): DateOrder | undefined {
   for (const cell of new Set(cells)) {
     const readings = readingsOf(cell);
     const possible = DATE_ORDERS.filter((order) => readings[order]);
     if (possible.length === 1) return possible[0];
   }
   return undefined;
+}
+
+/** Reads the dates of one column, all in the same order of day and month. */
+export function createDayReader(cells: () => string[], place: () => string, answer?: DateOrder) {
+  const known = new Map<string, Day | undefined>();
+  let order: DateOrder | undefined;
+
+  function settle(cell: string) {
+    const readings = readingsOf(cell);
+    const { dayFirst, monthFirst } = readings;
+    if (dayFirst === monthFirst) return dayFirst;
+    order ??= orderShownBy(cells()) ?? answer;
+    if (!order && dayFirst && monthFirst) {
+      throw new UnclearDate(place(), cell, { dayFirst, monthFirst });
+    }
+    return order && readings[order];
+  }
+
+  return (cell: string) =>
+    remembered(known, cell, () => daySchema.safeParse(cell).data ?? settle(cell));
 }
 
 /** A 12- or 24-hour time as `HH:mm:ss.SSS`. */

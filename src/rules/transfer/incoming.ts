@@ -68,10 +68,10 @@ function causeOf(issue: z.ZodIssue) {
 export function validated<T>(
   schema: z.ZodType<T, z.ZodTypeDef, unknown>,
   value: unknown,
-  place: string,
+  place: () => string,
 ): T {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
   const [firstCause] = result.error.issues.map(causeOf);
-  throw new Refusal(`${place}: ${firstCause}.`);
+  throw new Refusal(`${place()}: ${firstCause}.`);
 }

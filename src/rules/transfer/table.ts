@@ -4,7 +4,7 @@ import { preview } from '../text';
 import type { TextFile } from './archive';
 import { asKeyword, type CellReader } from './cells';
 import { findStart, readLines, type Line, type Start } from './csv';
-import { orderShownBy, readingsOf, UnclearDate, type DateOrder } from './dates';
+import { createDayReader } from './dates';
 import type { Reading } from './incoming';
 import { mapPaced } from './pace';
 
@@ -18,15 +18,18 @@ export interface Table<Name extends string = string> {
 }
 
 export interface Row<Name extends string = string> {
-  number: number;
+  number(): number;
   /** The file and the row, for messages. */
-  place: string;
+  place(): string;
   /** Empty when the file has no such column. */
   text(column: Name): string;
   read<T>(column: Name, reader: CellReader<T>): T;
 }
 
-const bare = (name: string) => asKeyword(name).replace(/[\s_?-]/g, '');
+const NO_COLUMN = { index: -1, readDay: () => undefined };
+const LONGEST_NAME = 40;
+
+const bare = (name: string) => asKeyword(name.slice(0, LONGEST_NAME)).replace(/[\s_?-]/g, '');
 
 /** The table under the line that has most of these names, and two at least, in any case or order. */
 export function findTable<Name extends string>(file: TextFile, names: readonly Name[]) {
@@ -37,23 +40,6 @@ export function findTable<Name extends string>(file: TextFile, names: readonly N
   }
   const start = findStart(file, (cells) => locate(cells).size - 1);
   return start && ({ file, start, columns: locate(start.cells) } satisfies Table<Name>);
-}
-
-/** Reads the dates of one column, all in the same order of day and month. */
-function createDayReader(cells: () => string[], answer?: DateOrder) {
-  const known = new Map<string, ReturnType<typeof readingsOf>>();
-  let order: DateOrder | undefined;
-  return (cell: string, place: string) => {
-    const readings = known.get(cell) ?? readingsOf(cell);
-    known.set(cell, readings);
-    const { dayFirst, monthFirst } = readings;
-    if (dayFirst === monthFirst) return dayFirst;
-    order ??= orderShownBy(cells()) ?? answer;
-    if (!order && dayFirst && monthFirst) {
-      throw new UnclearDate(place, cell, { dayFirst, monthFirst });
-    }
-    return order && readings[order];
-  };
 }
 
 function checkShape({ file, start, columns }: Table, lines: Line[]) {
@@ -83,30 +69,34 @@ export function mapRows<Name extends string, Result>(
   const lines = readLines(file, start).slice(headless ? 0 : 1);
   checkShape(table, lines);
 
-  const cellOf = (line: Line, column: Name) => line.cells[columns.get(column) ?? -1] ?? '';
-  const dayReaders = new Map(
-    [...columns.keys()].map((column) => [
-      column,
-      createDayReader(() => lines.map((line) => cellOf(line, column)), dateOrder),
-    ]),
+  // One row object moves down the table, since ten years are 200,000 cells.
+  let line: Line = start;
+  const place = () => `${file.path}, row ${line.number}`;
+  const found = new Map(
+    [...columns].map(([column, index]) => {
+      const cells = () => lines.map((each) => each.cells[index] ?? '');
+      return [column, { index, readDay: createDayReader(cells, place, dateOrder) }];
+    }),
   );
+  const row: Row<Name> = {
+    number: () => line.number,
+    place,
+    text: (column) => line.cells[columns.get(column) ?? -1] ?? '',
+    read(column, { read, expects }) {
+      const { index, readDay } = found.get(column) ?? NO_COLUMN;
+      const cell = line.cells[index] ?? '';
+      const value = read(cell, readDay);
+      if (value !== undefined) return value;
+      if (!found.has(column)) {
+        throw new Refusal(`${file.path}, row ${start.number}: there is no ${column} column.`);
+      }
+      const fault = cell.trim() ? `"${preview(cell, 40)}" isn't ${expects}` : 'is missing';
+      throw new Refusal(`${place()}: ${column} ${fault}.`);
+    },
+  };
 
-  return mapPaced(lines, pace, (line) => {
-    const place = `${file.path}, row ${line.number}`;
-    return convert({
-      number: line.number,
-      place,
-      text: (column) => cellOf(line, column),
-      read(column, { read, expects }) {
-        const cell = cellOf(line, column);
-        const value = read(cell, (date) => dayReaders.get(column)?.(date, place));
-        if (value !== undefined) return value;
-        if (!columns.has(column)) {
-          throw new Refusal(`${file.path}, row ${start.number}: there is no ${column} column.`);
-        }
-        const fault = cell.trim() ? `"${preview(cell, 40)}" isn't ${expects}` : 'is missing';
-        throw new Refusal(`${place}: ${column} ${fault}.`);
-      },
-    });
+  return mapPaced(lines, pace, (next) => {
+    line = next;
+    return convert(row);
   });
 }

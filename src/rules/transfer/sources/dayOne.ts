@@ -2,12 +2,17 @@ import { z } from 'zod/v3';
 import { daySchema } from '../../days';
 import { formatCount } from '../../format';
 import { newEntry, type Entry } from '../../records/entry';
+import { remembered } from '../../remembered';
 import { derivedId } from '../derivedId';
 import { noteOn, readJson, validated, type Source } from '../incoming';
 import { NOUNS } from '../lists';
 import { mapPaced, shareOut } from '../pace';
 
-const moment = z.string().datetime({ offset: true }).pipe(z.coerce.date());
+const moment = z
+  .string()
+  .transform((text) => text.replace(' ', 'T'))
+  .pipe(z.string().datetime({ offset: true }))
+  .pipe(z.coerce.date());
 const attachments = z.array(z.unknown()).nullish();
 
 const journalSchema = z.object({ entries: z.array(z.unknown()) });
@@ -63,9 +68,9 @@ function createDayFinder() {
   const calendars = new Map<string, Intl.DateTimeFormat | null>();
   return ({ creationDate, timeZone }: Original) => {
     if (!timeZone) return undefined;
-    if (!calendars.has(timeZone)) calendars.set(timeZone, calendarOf(timeZone));
+    const calendar = remembered(calendars, timeZone, () => calendarOf(timeZone));
     // Hermes's formatToParts is unreliable on iOS.
-    const [month, date, year] = calendars.get(timeZone)?.format(creationDate).match(/\d+/g) ?? [];
+    const [month, date, year] = calendar?.format(creationDate).match(/\d+/g) ?? [];
     return daySchema.safeParse(`${year}-${month}-${date}`).data;
   };
 }
@@ -96,7 +101,7 @@ export const readDayOne: Source = async (files, reading) => {
   const byId = new Map<string, { original: Original; entry: Entry; zoned: boolean }>();
   for (const [{ file, entries }, pace] of shareOut(journals, reading.pace)) {
     await mapPaced(entries, pace, (given, index) => {
-      const original = validated(originalSchema, given, `${file.path}, entry ${index + 1}`);
+      const original = validated(originalSchema, given, () => `${file.path}, entry ${index + 1}`);
       const { uuid, creationDate, text, tags } = original;
       const usual = derivedId('day-one', uuid || creationDate);
       // Two texts under one uuid are both kept.

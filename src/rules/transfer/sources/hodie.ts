@@ -66,9 +66,9 @@ async function readRecords({ format, table }: Found, reading: Reading) {
     const key = keyOf(record);
     const twin = byKey.get(key);
     if (twin && JSON.stringify(twin.record) !== JSON.stringify(record)) {
-      throw new Refusal(`${row.place}: it has the same id as row ${twin.row}, but other values.`);
+      throw new Refusal(`${row.place()}: it has the same id as row ${twin.row}, but other values.`);
     }
-    byKey.set(key, { record, row: row.number });
+    byKey.set(key, { record, row: row.number() });
   });
   return [...byKey.values()].map(({ record }) => record);
 }
@@ -93,7 +93,7 @@ export const readExport: Source = async (files, reading) => {
   if (newerSchema.safeParse(content).success) {
     throw new Refusal(`${file.path} comes from a newer version of Hodie. Update the app first.`);
   }
-  const manifest = validated(manifestSchema, content, file.path);
+  const manifest = validated(manifestSchema, content, () => file.path);
   const found = findTables(files);
   const lost = TABLES.find((format) => !found.some((each) => each.format === format));
   if (lost) throw new Refusal(`${lost.file} is missing from this export. Choose the whole ZIP.`);

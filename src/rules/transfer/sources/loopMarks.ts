@@ -47,7 +47,7 @@ export async function readMarks(file: TextFile, reading: Reading): Promise<Mark[
   await mapRows(table, reading, (row) => {
     const [date, value] = [row.read('Date', day), row.read('Value', markValue)];
     if (marks.has(date) && marks.get(date)?.value !== value) {
-      throw new Refusal(`${row.place}: ${date} is there twice, with different values.`);
+      throw new Refusal(`${row.place()}: ${date} is there twice, with different values.`);
     }
     marks.set(date, { date, value, noted: !!row.text('Notes').trim() });
   });
