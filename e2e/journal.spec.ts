@@ -14,14 +14,11 @@ const records = {
 
 const cards = (page) => page.getByTestId('entry').filter({ visible: true });
 
-// The list reuses its rows, so their order in the page is not their order on the screen.
 const listed = (page) =>
   expect.poll(() =>
-    cards(page).evaluateAll((all) =>
-      all
-        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map((card) => card.querySelector('[role=img]').ariaLabel.replace(/^\D+/, '')),
-    ),
+    cards(page)
+      .getByRole('img')
+      .evaluateAll((dates) => dates.map((date) => date.ariaLabel.replace(/^\D+/, ''))),
   );
 
 test('acceptance check 2: the Journal is empty, with a New button', async ({ app, page }) => {
@@ -76,6 +73,7 @@ test('the calendar narrows to a month or a day, and writes for a past day', asyn
   await app.button('Previous month').click();
   await app.button(/20 May 2025/).click();
   await app.button('Write for this day').click();
+  await app.text('Free diary').click();
   await page.getByLabel('Entry text').fill('Remembered later');
   await app.button('Close').click();
   await listed(page).toEqual(['20 May 2025']);

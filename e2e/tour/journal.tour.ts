@@ -1,4 +1,5 @@
 import { newEntry } from '../../src/rules/records/entry';
+import { settle } from '../support/accessChecks';
 import { tour, WEEK } from '../support/tour';
 
 const on = (day, fields) => newEntry(fields, new Date(`${day}T08:00:00Z`));
@@ -24,7 +25,16 @@ const records = {
 const press =
   (...names) =>
   async ({ page }) => {
-    for (const name of names) await page.getByRole('button', { name }).first().click();
+    for (const name of names) {
+      const control = page
+        .getByRole('button', { name })
+        .or(page.getByRole('radio', { name }))
+        .first();
+      // A click during the entrance would scroll the page.
+      await control.waitFor();
+      await settle(page);
+      await control.click();
+    }
   };
 const type =
   (label, text) =>
@@ -46,7 +56,7 @@ tour([
   {
     name: 'journal-prompts-locked',
     path: '/journal/prompts',
-    steps: ({ page }) => page.getByRole('radio', { name: 'Gratitude' }).click(),
+    steps: press('Gratitude'),
     shows: 'Who made your day easier',
   },
   { name: 'journal-deleted', path: '/journal/deleted', records, shows: '29 days left' },

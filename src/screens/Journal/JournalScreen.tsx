@@ -1,7 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { Loading } from '../../components/ui/EmptyState';
 import { Page, pageContent } from '../../components/ui/Page';
 import { Text } from '../../components/ui/Text';
@@ -22,25 +21,24 @@ const underMonths = (entries: Entry[]): Item[] => [
   ...new Set(entries.flatMap((entry) => [startOfMonth(entry.day), entry])),
 ];
 
-// Holding a row in place would push the search field away as the results change.
-const FROM_THE_TOP = { disabled: true };
+const SCREENFUL = 6;
 
 export default function JournalScreen() {
   const browsing = useBrowsing();
   const { found, words, calendar } = browsing;
   const items = useMemo(() => underMonths(found.entries), [found]);
   const [choosing, setChoosing] = useState(false);
-  const list = useRef<FlashListRef<Item>>(null);
+  const list = useRef<FlatList<Item>>(null);
   const shared = { browsing, onNew: () => setChoosing(true) };
   useScrollToTop(list);
 
   return (
     <Page fixed>
-      <FlashList
+      {/* FlashList loses its place in a browser while the editor covers it. */}
+      <FlatList
         ref={list}
         data={items}
         keyExtractor={(item) => (typeof item === 'string' ? item : `entry/${item.id}`)}
-        getItemType={(item) => typeof item}
         renderItem={({ item }) =>
           typeof item === 'string' ? (
             <Text variant="caption" color="muted" level={2} style={styles.month}>
@@ -55,7 +53,9 @@ export default function JournalScreen() {
         ListFooterComponent={found.rest === 'loading' ? <Loading label="Loading entries" /> : null}
         onEndReached={browsing.showMore}
         onEndReachedThreshold={2}
-        maintainVisibleContentPosition={FROM_THE_TOP}
+        initialNumToRender={SCREENFUL}
+        maxToRenderPerBatch={SCREENFUL}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

@@ -12,7 +12,7 @@ export function NothingFound({ browsing, onNew }: { browsing: Browsing; onNew():
         icon="search-outline"
         tone="muted"
         title="No entries found"
-        message="Try fewer words, other dates or fewer filters."
+        message="Try other words or fewer filters."
         action={{ label: 'Show all entries', onPress: showAll }}
       />
     );

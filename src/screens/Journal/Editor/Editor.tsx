@@ -11,6 +11,7 @@ import { DeleteEntry } from './DeleteEntry';
 import { EntryDate } from './EntryDate';
 import { EntryDetails } from './EntryDetails';
 import { EntryText } from './EntryText';
+import { guardUnload } from './guardUnload';
 import { LengthNote } from './LengthNote';
 import { SaveStatus } from './SaveStatus';
 import { useKeyboardUp } from './useKeyboardUp';
@@ -33,6 +34,7 @@ export function Editor({ opened, autoFocus, onContinue }: Props) {
   );
 
   useEffect(() => draft.watch(), [draft]);
+  useEffect(() => guardUnload(draft), [draft]);
   useEffect(() => navigation.addListener('blur', draft.flush), [navigation, draft]);
   useEffect(() => {
     if (draft.wasStored) return;

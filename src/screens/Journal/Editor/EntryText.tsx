@@ -1,4 +1,4 @@
-import { useRef, type Ref } from 'react';
+import { useRef, useState, type Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Text } from '../../../components/ui/Text';
 import { Input } from '../../../components/ui/TextField';
@@ -11,13 +11,18 @@ interface Props extends DraftProps {
 }
 
 function Body({ draft, ...input }: Props & { ref: Ref<TextInput>; placeholder: string }) {
+  const body = useEntryField(draft, 'body');
+  // Writing that is continued goes on from its end. Once focused, the caret is the user's.
+  const [caret, setCaret] = useState(input.autoFocus ? { start: body.value.length } : undefined);
   return (
     <Input
       label="Entry text"
       variant="reading"
       multiline
       {...input}
-      {...useEntryField(draft, 'body')}
+      {...body}
+      selection={caret}
+      onFocus={() => setCaret(undefined)}
       style={[StyleSheet.absoluteFill, useStyles().body]}
     />
   );
