@@ -45,6 +45,7 @@ test('a reload in the middle of writing comes back to the same entry', async ({ 
   await page.reload();
   await expect(body(page)).toHaveValue('Half a thought');
   await body(page).fill('A whole thought');
+  await status(page).toHaveText('Saved');
   await page.reload();
   await expect(body(page)).toHaveValue('A whole thought');
   await storedBodies(app).toEqual(['A whole thought']);

@@ -5,6 +5,7 @@ import { Button } from '../../components/ui/Button';
 import { Column, Row } from '../../components/ui/Layout';
 import { ScreenTitle } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useToday } from '../../hooks/useToday';
 import { deletedEntries } from '../../rules/journal/months';
 import { hasFilters } from '../../rules/journal/search';
@@ -20,6 +21,7 @@ export function JournalHeader({ browsing, onNew }: { browsing: Browsing; onNew()
   const { months, query, filters, calendar, searching, found, choose } = browsing;
   const navigation = useNavigation();
   const today = useToday();
+  const largeText = useLargeText();
   const [filtering, setFiltering] = useState(false);
   const anyDeleted = useMemo(() => deletedEntries(months).length > 0, [months]);
   const filterProps = { filters, onChange: (next: typeof filters) => choose({ filters: next }) };
@@ -60,7 +62,7 @@ export function JournalHeader({ browsing, onNew }: { browsing: Browsing; onNew()
       {anyDeleted && !searching && !calendar && (
         <Button
           label="Recently deleted"
-          icon="trash-outline"
+          icon={largeText ? undefined : 'trash-outline'}
           kind="text"
           size="small"
           onPress={() => navigation.navigate('RecentlyDeleted')}

@@ -56,6 +56,8 @@ export default function JournalScreen() {
         initialNumToRender={SCREENFUL}
         maxToRenderPerBatch={SCREENFUL}
         windowSize={5}
+        // On Android, clipping can take the focus from the search field.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
