@@ -1,4 +1,7 @@
 import 'tsx/cjs';
-import base from '../app.config';
+import { configFor } from '../app.config';
 
-export default { ...base, name: 'Hodie dev' };
+// Its own identifiers, so that it installs beside the real app and never touches its data.
+export default configFor({ name: 'Hodie dev', id: 'app.hodie.dev', root: '..' }, [
+  'expo-dev-client',
+]);

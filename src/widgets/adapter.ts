@@ -1,5 +1,6 @@
-// SLOT
-import type { Widgets } from '../services/widgets';
+import { createWidgets, type Widgets } from '../services/widgets';
 
-export const widgets: Widgets = { clear: async () => {} };
+// A browser has no home screen. The phones' adapters lie beside this file.
+export const widgets: Widgets = { ...createWidgets(async () => {}).widgets, available: false };
+
 export function registerWidgets() {}
