@@ -1,6 +1,6 @@
 import type { Day } from '../days';
 import { readInstant, readTime } from './dates';
-import { parseJson } from './incoming';
+import { parseJson, writeJson } from './json';
 
 export interface CellReader<T> {
   /** Completes "… isn't", as in "a date". */
@@ -63,7 +63,7 @@ const NEEDS_APOSTROPHE = /^'*([=+\-@＝＋－＠\s]|$)|^'+"/;
 // Half an emoji has no UTF-8 form, so such text is written as JSON, after an apostrophe.
 const HALF_CHARACTER = /[\ud800-\udfff]/u;
 
-const spelledOut = (value: string) => `'${JSON.stringify(value)}`;
+const spelledOut = (value: string) => `'${writeJson(value)}`;
 
 function writeText(value: string) {
   if (HALF_CHARACTER.test(value)) return spelledOut(value);
@@ -89,7 +89,7 @@ export const id = optional({
   write: (value: string) => (value === value.trim() ? writeText(value) : spelledOut(value)),
 });
 
-export const json: Cell<unknown> = { expects: 'JSON', write: JSON.stringify, read: parseJson };
+export const json: Cell<unknown> = { expects: 'JSON', write: writeJson, read: parseJson };
 
 const readTags = (list: string) => {
   const exact = list.startsWith('["') && parseJson(list);

@@ -1,5 +1,4 @@
-import { parse } from 'date-fns/parse';
-import { addDays, dayOf, daySchema, typedDaySchema, type Day } from '../days';
+import { addDays, daySchema, typedDaySchema, type Day } from '../days';
 import { Refusal } from '../errors';
 import { remembered } from '../remembered';
 
@@ -20,34 +19,35 @@ export class UnclearDate extends Refusal {
 }
 
 const SPREADSHEET_DAY_ZERO = '1899-12-30' as Day;
-// A year of two digits falls within fifty years of this one.
-const CENTURY_MIDDLE = new Date(2020, 0, 1);
+const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
 const TIME_AFTER_DATE = /(?:T|,?\s)(\d\d?:\d\d.{0,30})$/;
 const ZONE = /\s*(?:Z|UTC|GMT|([+-]\d\d):?(\d\d)?)$/i;
 const MORNING = /a\.?\s?m\.?|午前|上午|오전/i;
 const AFTERNOON = /p\.?\s?m\.?|午後|下午|오후/i;
 
-function inFormats(text: string, ...formats: string[]): Day | undefined {
-  const words = text.replace(/[\s,./-]+/g, ' ').trim();
-  const year = / (\d\d|\d{4})$/.exec(words)?.[1];
-  if (!year) return undefined;
-  const date = formats
-    .map((format) => parse(words, `${format} ${'y'.repeat(year.length)}`, CENTURY_MIDDLE))
-    .find((found) => !Number.isNaN(found.getTime()));
-  return date && dayOf(date);
+// Not date-fns's parse, which throws on a Hermes whose arrow functions have a prototype.
+function dayFrom(year: string, month: string | number, date: string): Day | undefined {
+  const century = year.length !== 2 ? '' : year < '70' ? '20' : '19';
+  const spelling = `${century}${year}-${month}-${date}`;
+  return /^[\d-]+$/.test(spelling) ? typedDaySchema.safeParse(spelling).data : undefined;
 }
+
+const monthNamed = (word: string) => MONTHS.indexOf(word.slice(0, 3).toLowerCase()) + 1;
 
 /** The day that a cell means under each order. Most spellings mean the same under both. */
 export function readingsOf(cell: string): Partial<Record<DateOrder, Day>> {
   const text = cell.normalize('NFKC').trim().replace(TIME_AFTER_DATE, '');
+  const [, first = '', second = '', year = ''] = /^(\w+)\W+(\w+)\W+(\d+)$/.exec(text) ?? [];
   if (/^\d\d?(\/\d\d?\/\d+|-\d\d?-\d{4})$/.test(text)) {
-    return { dayFirst: inFormats(text, 'd M'), monthFirst: inFormats(text, 'M d') };
+    return { dayFirst: dayFrom(year, second, first), monthFirst: dayFrom(year, first, second) };
   }
   const day = /^\d{5}$/.test(text)
     ? addDays(SPREADSHEET_DAY_ZERO, Number(text))
     : (typedDaySchema.safeParse(text).data ??
-      inFormats(text, 'd MMMM', 'MMMM d', ...(text.includes('.') ? ['d M'] : [])));
+      dayFrom(year, monthNamed(second), first) ??
+      dayFrom(year, monthNamed(first), second) ??
+      (text.includes('.') ? dayFrom(year, second, first) : undefined));
   return { dayFirst: day, monthFirst: day };
 }
 

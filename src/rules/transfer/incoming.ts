@@ -39,21 +39,6 @@ export const noteOn = (
   say: (things: string) => string,
 ) => (count > 0 ? [say(formatCount(count, ...noun))] : []);
 
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch (error) {
-    if (error instanceof SyntaxError) return undefined;
-    throw error;
-  }
-}
-
-export function readJson(file: TextFile): unknown {
-  const value = parseJson(file.text());
-  if (value === undefined) throw new Refusal(`${file.path} is cut short or isn't valid JSON.`);
-  return value;
-}
-
 function causeOf(issue: z.ZodIssue) {
   const field = issue.path.join('.') || 'it';
   const isAbsent = issue.code === 'invalid_type' && ['null', 'undefined'].includes(issue.received);

@@ -2,6 +2,7 @@ import { pack } from './archive';
 import { optionalText } from './cells';
 import { writeHeader, writeLines } from './csv';
 import { EXPORT_VERSION, MANIFEST, TABLES, type Manifest, type TableFormat } from './exportFormat';
+import { writeJson } from './json';
 import type { Lists } from './lists';
 import { inBatches, mapPaced, shareOut, stretch, type Pace } from './pace';
 
@@ -59,7 +60,7 @@ export async function writeExport(
   };
 
   // The manifest goes first, so that a ZIP which loses its later files is known to lack them.
-  const files: Parameters<typeof pack>[0] = [[MANIFEST, [JSON.stringify(manifest, null, 2)]]];
+  const files: Parameters<typeof pack>[0] = [[MANIFEST, [writeJson(manifest, 2)]]];
   for (const [format, ownPace] of shareOut(TABLES, stretch(pace, 0, 0.3))) {
     files.push([format.file, await writeTable(forReaders(format), rows[format.kind], ownPace)]);
   }

@@ -54,7 +54,7 @@ export function PreviewStep({ preview: { fileName, incoming, merge }, onImport, 
       title={`From ${source}`}
       subtitle={fileName}
       footer={
-        <Row wrap>
+        <Row wrap style={styles.buttons}>
           <Button label="Cancel" kind="text" onPress={onCancel} />
           <Button label="Import" onPress={() => onImport(answers)} style={styles.wide} />
         </Row>
@@ -130,4 +130,8 @@ export function PreviewStep({ preview: { fileName, incoming, merge }, onImport, 
   );
 }
 
-const styles = StyleSheet.create({ wide: { flexGrow: 1 }, note: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  buttons: { justifyContent: 'center' },
+  wide: { flexGrow: 1 },
+  note: { alignItems: 'flex-start' },
+});

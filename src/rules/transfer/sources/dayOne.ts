@@ -4,7 +4,8 @@ import { formatCount } from '../../format';
 import { newEntry, type Entry } from '../../records/entry';
 import { remembered } from '../../remembered';
 import { derivedId } from '../derivedId';
-import { noteOn, readJson, validated, type Source } from '../incoming';
+import { noteOn, validated, type Source } from '../incoming';
+import { readJson } from '../json';
 import { NOUNS } from '../lists';
 import { mapPaced, shareOut } from '../pace';
 
