@@ -32,6 +32,15 @@ const holdEntryWrites = (page) =>
     };
   });
 
+const heldByThePhone = (page) =>
+  page.evaluate(() => {
+    const { reminders, widgets } = globalThis.hodieFakes;
+    return {
+      reminders: reminders.state.getState().pending.length > 0,
+      widget: widgets.state.getState().snapshot !== null,
+    };
+  });
+
 const isStillThere = (page, url) =>
   page.evaluate(
     (file) =>
@@ -52,6 +61,7 @@ test('acceptance check 11: DELETE leaves no account, key, reminder or file, even
     setup: { permission: 'granted' },
     records: { ...WEEK, profile: [sampleProfile({ reminderTime: '07:30' })] },
   });
+  await expect.poll(() => heldByThePhone(page)).toEqual({ reminders: true, widget: true });
   const download = page.waitForEvent('download');
   await app.button('Export CSV').click();
   const exported = (await download).url();
@@ -77,6 +87,7 @@ test('acceptance check 11: DELETE leaves no account, key, reminder or file, even
   await page.clock.fastForward(60_000);
   expect(await keysLeft(page)).toEqual([]);
   expect(await isStillThere(page, exported)).toBe(false);
+  expect(await heldByThePhone(page)).toEqual({ reminders: false, widget: false });
   await expect(server.api.signOut(app.user.token)).rejects.toMatchObject({ code: 'unauthorized' });
 });
 
