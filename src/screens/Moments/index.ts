@@ -1,0 +1,2 @@
+export { MomentsScreen } from './MomentsScreen';
+export { SceneScreen } from './SceneScreen';
