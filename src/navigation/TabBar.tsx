@@ -50,5 +50,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.hairline },
   tabs: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
-  tab: { flex: 1, height: 60, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  tab: {
+    flexGrow: 1,
+    minWidth: 52,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+  },
 }));

@@ -1,6 +1,6 @@
 import { addDays, addMonths, startOfMonth, startOfWeek, type Day } from './days';
 import { isInSpan, type Span } from './history';
-import { isKept } from './mementos';
+import { isKept } from './records/entry';
 import { MOOD_NAMES, type Entry, type Mood } from './records/entry';
 import type { Habit, HabitCheck } from './records/habit';
 import type { PracticeLog } from './records/practice';

@@ -1,6 +1,6 @@
 import { addDays, yearOf, type Day } from './days';
 import { isInSpan, recordsIn, type ByPeriod, type Span } from './history';
-import type { Entry } from './records/entry';
+import { isKept, type Entry } from './records/entry';
 import type { Goal } from './records/goal';
 import type { PracticeLog } from './records/practice';
 import type { SavedQuote } from './records/reading';
@@ -28,8 +28,6 @@ export interface MementoQuery {
   /** Older years are left unread once this many are found. */
   enough: number;
 }
-
-export const isKept = (entry: Entry) => entry.deletedAt === null;
 
 /** A log with an entry is shown as that entry, so it appears once, and goes when the entry does. */
 export const standsAlone = (log: PracticeLog) => log.entryId === null;

@@ -1,6 +1,7 @@
 import type { Day } from './days';
 import { weekNumbering } from './lifeWeeks';
-import { isKept, standsAlone } from './mementos';
+import { standsAlone } from './mementos';
+import { isKept } from './records/entry';
 import type { Entry } from './records/entry';
 import type { PracticeLog } from './records/practice';
 

@@ -63,6 +63,7 @@ export function watchStores(stores: Stores) {
     stores.subscription.watch(),
     stores.quotes.watch(),
     stores.journal.watch(),
+    stores.exercises.watch(),
     stores.account.watch(),
     stores.chat.watch(),
     stores.feedback.watch(),

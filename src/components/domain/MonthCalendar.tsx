@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles, useColors } from '../../contexts/theme';
 import { useFirstWeekday } from '../../hooks/useFirstWeekday';
@@ -16,6 +17,7 @@ import { formatDay } from '../../rules/format';
 import { radius, space, TOUCH } from '../../theme/tokens';
 import { fonts, typeStyle } from '../../theme/typography';
 import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
 import { TONES } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -38,10 +40,11 @@ interface Props {
   onMonthChange(month: Day): void;
   lookOf(day: Day): DayLook;
   onPressDay(day: Day): void;
+  children?: ReactNode;
 }
 
-/** A month up to today. It needs 308 points of width for thumb-sized days. */
-export function MonthCalendar({ month, onMonthChange, lookOf, onPressDay }: Props) {
+/** A card with a month up to today. */
+export function MonthCalendar({ month, onMonthChange, lookOf, onPressDay, children }: Props) {
   const styles = useStyles();
   const colors = useColors();
   const today = useToday();
@@ -85,7 +88,7 @@ export function MonthCalendar({ month, onMonthChange, lookOf, onPressDay }: Prop
   }
 
   return (
-    <View style={styles.calendar}>
+    <Card style={styles.calendar}>
       <Row>
         <Button
           label="Previous month"
@@ -118,14 +121,21 @@ export function MonthCalendar({ month, onMonthChange, lookOf, onPressDay }: Prop
           {days.map(renderDay)}
         </View>
       ))}
-    </View>
+      {children}
+    </Card>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  calendar: { width: '100%', minWidth: 7 * TOUCH, alignSelf: 'center' },
+  // On the narrowest phones it reaches into the gutters, to keep its days thumb-sized.
+  calendar: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: 7 * TOUCH + space.xs,
+    padding: space.md,
+  },
   fill: { flex: 1 },
-  week: { flexDirection: 'row' },
+  week: { flexDirection: 'row', alignSelf: 'center', width: '100%', minWidth: 7 * TOUCH },
   names: { paddingVertical: space.sm },
   cell: { flex: 1, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
   tile: {

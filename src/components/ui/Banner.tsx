@@ -17,12 +17,13 @@ interface Props {
 /** A message that stays on the screen for as long as it holds. */
 export function Banner({ message, tone = 'amber', icon, action }: Props) {
   const { ground, ink } = TONES[tone];
+  const colors = useColors();
   const urgent = tone === 'danger';
   useAnnouncement(urgent ? message : undefined);
   return (
     <View
       role={urgent ? 'alert' : 'status'}
-      style={[styles.banner, { backgroundColor: useColors()[ground] }]}
+      style={[styles.banner, { backgroundColor: colors[ground], borderColor: `${colors[ink]}33` }]}
     >
       <Icon
         name={icon ?? (urgent ? 'alert-circle-outline' : 'information-circle-outline')}
@@ -39,6 +40,12 @@ export function Banner({ message, tone = 'amber', icon, action }: Props) {
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', gap: space.md, padding: space.lg, borderRadius: radius.field },
+  banner: {
+    flexDirection: 'row',
+    gap: space.md,
+    padding: space.lg,
+    borderWidth: 1,
+    borderRadius: radius.field,
+  },
   action: { alignSelf: 'flex-start', marginLeft: -space.lg, marginBottom: -space.md },
 });

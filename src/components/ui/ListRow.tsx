@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../contexts/theme';
+import { useLargeText } from '../../hooks/useLargeText';
 import { space } from '../../theme/tokens';
 import { Card } from './Card';
 import { Icon, IconTile, type IconName, type Tone } from './Icon';
@@ -29,9 +30,10 @@ export function RowGroup({ children }: { children: ReactNode }) {
 
 export function ListRow({ title, detail, icon, tone, trailing, onPress, ...props }: ListRowProps) {
   const styles = useStyles();
+  const cramped = useLargeText();
   const content = (
     <>
-      {icon && <IconTile name={icon} tone={tone} size={36} />}
+      {icon && !cramped && <IconTile name={icon} tone={tone} size={36} />}
       <Column fill>
         <Text color={tone === 'danger' ? 'danger' : 'text'}>{title}</Text>
         {!!detail && (

@@ -38,6 +38,9 @@ export const entrySchema = z.object({
 
 export type Entry = z.infer<typeof entrySchema>;
 
+/** Not in Recently deleted. */
+export const isKept = (entry: Entry) => entry.deletedAt === null;
+
 export const newEntry = (fields: Pick<Entry, 'id'> & Partial<Entry>, now = new Date()): Entry => ({
   type: 'free',
   promptId: null,

@@ -7,7 +7,8 @@ import { useParams } from '../../hooks/useParams';
 import { useSelect } from '../../hooks/useSelect';
 import { goalFormSchema } from '../../rules/planForms';
 import type { Goal } from '../../rules/records/goal';
-import { FormScreen, useClosingForm } from '../Plan/FormScreen';
+import { FormScreen } from '../../components/ui/FormScreen';
+import { useClosingForm } from '../../hooks/useClosingForm';
 
 function GoalForm({ goal }: { goal?: Goal }) {
   const { goals, services } = useStores();

@@ -13,7 +13,7 @@ import { useSelect } from '../../hooks/useSelect';
 import { useToday } from '../../hooks/useToday';
 import { describeStanding } from '../../rules/tasks';
 import type { FateOfTasks } from '../../stores/goals';
-import { WaitingScreen } from '../Plan/WaitingScreen';
+import { WaitingScreen } from '../../components/ui/WaitingScreen';
 import { EndedBanner, GoalActions } from './GoalActions';
 import { GoalProgress } from './GoalProgress';
 import { GoalTasks } from './GoalTasks';

@@ -10,8 +10,9 @@ import { useAllTasksLoaded } from '../../hooks/useTasks';
 import { taskFormSchema } from '../../rules/planForms';
 import { nearestTargetFirst } from '../../rules/planOrder';
 import type { Task } from '../../rules/records/goal';
-import { FormScreen, useClosingForm } from '../Plan/FormScreen';
-import { WaitingScreen } from '../Plan/WaitingScreen';
+import { FormScreen } from '../../components/ui/FormScreen';
+import { useClosingForm } from '../../hooks/useClosingForm';
+import { WaitingScreen } from '../../components/ui/WaitingScreen';
 import { DueDateField, GoalField } from './TaskFields';
 
 function TaskForm({ task, goalId }: { task?: Task; goalId?: string | null }) {

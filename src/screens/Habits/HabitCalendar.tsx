@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { MonthCalendar, type DayLook } from '../../components/domain/MonthCalendar';
-import { Card } from '../../components/ui/Card';
 import { Chip } from '../../components/ui/Chip';
 import { Column, Row } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
@@ -12,7 +11,7 @@ import { useToday } from '../../hooks/useToday';
 import { addDays, addMonths, daysBetween, startOfMonth, type Day } from '../../rules/days';
 import { isTicked, statesBetween, type DayState } from '../../rules/habitDays';
 import type { Habit } from '../../rules/records/habit';
-import { space, TOUCH } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 
 const LOOKS: Record<DayState, DayLook> = {
   done: { fill: 'solid', says: 'done' },
@@ -52,8 +51,7 @@ export function HabitCalendar({ habit }: { habit: Habit }) {
   }
 
   return (
-    <Card style={styles.card}>
-      <MonthCalendar month={month} onMonthChange={setMonth} lookOf={lookOf} onPressDay={toggle} />
+    <MonthCalendar month={month} onMonthChange={setMonth} lookOf={lookOf} onPressDay={toggle}>
       <Column style={styles.marks}>
         <Row spread wrap>
           <Text variant="small" color="muted">
@@ -77,19 +75,11 @@ export function HabitCalendar({ habit }: { habit: Habit }) {
           </Text>
         )}
       </Column>
-    </Card>
+    </MonthCalendar>
   );
 }
 
 const styles = StyleSheet.create({
-  // On a narrow phone the card reaches into the gutters, so that the days stay thumb-sized.
-  card: {
-    alignSelf: 'center',
-    width: '100%',
-    minWidth: 7 * TOUCH + space.xs,
-    gap: space.sm,
-    padding: space.md,
-  },
-  marks: { paddingHorizontal: space.sm },
+  marks: { marginTop: space.sm, paddingHorizontal: space.sm },
   note: { paddingVertical: space.sm },
 });

@@ -10,7 +10,8 @@ import { usePlan } from '../../hooks/usePlan';
 import { FREE_HABITS } from '../../rules/limits';
 import { habitFormSchema } from '../../rules/planForms';
 import { newHabit, type Habit } from '../../rules/records/habit';
-import { FormScreen, useClosingForm } from '../Plan/FormScreen';
+import { FormScreen } from '../../components/ui/FormScreen';
+import { useClosingForm } from '../../hooks/useClosingForm';
 import { IconField } from './IconField';
 import { WeekdaysField } from './WeekdaysField';
 

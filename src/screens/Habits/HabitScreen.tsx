@@ -17,7 +17,7 @@ import { useSelect } from '../../hooks/useSelect';
 import { formatClockTime } from '../../rules/format';
 import type { Habit } from '../../rules/records/habit';
 import { describeWeekdays } from '../../rules/schedule';
-import { WaitingScreen } from '../Plan/WaitingScreen';
+import { WaitingScreen } from '../../components/ui/WaitingScreen';
 import { CompletionChart } from './CompletionChart';
 import { HabitCalendar } from './HabitCalendar';
 import { HabitFigures } from './HabitFigures';

@@ -1,11 +1,8 @@
-import { StyleSheet } from 'react-native';
 import { MonthCalendar, type DayLook } from '../../components/domain/MonthCalendar';
-import { Card } from '../../components/ui/Card';
 import { useTheme } from '../../contexts/theme';
 import { monthOf, type Day } from '../../rules/days';
 import { findEntries } from '../../rules/journal/search';
 import { MOOD_NAMES } from '../../rules/records/entry';
-import { space, TOUCH } from '../../theme/tokens';
 import type { Browsing, CalendarPlace } from './useBrowsing';
 import { countEntries } from './wording';
 
@@ -30,27 +27,13 @@ export function JournalCalendar({ browsing, place }: { browsing: Browsing; place
   }
 
   return (
-    <Card style={styles.card}>
-      <MonthCalendar
-        month={place.month}
-        onMonthChange={(month) => choose({ calendar: { month } })}
-        lookOf={lookOf}
-        onPressDay={(day) =>
-          choose({ calendar: { month: day, day: day === place.day ? undefined : day } })
-        }
-      />
-    </Card>
+    <MonthCalendar
+      month={place.month}
+      onMonthChange={(month) => choose({ calendar: { month } })}
+      lookOf={lookOf}
+      onPressDay={(day) =>
+        choose({ calendar: { month: day, day: day === place.day ? undefined : day } })
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  // On the narrowest phones it reaches into the gutters, to keep its days thumb-sized.
-  card: {
-    alignSelf: 'center',
-    width: '100%',
-    minWidth: 7 * TOUCH + space.xs,
-    paddingHorizontal: space.sm,
-    paddingTop: space.sm,
-    paddingBottom: space.md,
-  },
-});

@@ -1,10 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Prompt } from '../../../contract/content/prompt';
 import { LockMark } from '../../components/domain/LockMark';
 import { Card } from '../../components/ui/Card';
-import { Chip } from '../../components/ui/Chip';
+import { ChipStrip } from '../../components/ui/ChipStrip';
 import { Icon } from '../../components/ui/Icon';
 import { Row } from '../../components/ui/Layout';
 import { ListRow, RowGroup } from '../../components/ui/ListRow';
@@ -57,19 +57,13 @@ export function PromptsScreen() {
           </Text>
         </Card>
       )}
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
-        <Row role="radiogroup" aria-label="Category" style={styles.categories}>
-          {categories.map((each) => (
-            <Chip
-              key={each ?? ''}
-              role="radio"
-              label={each ?? 'Free'}
-              selected={each === category}
-              onPress={() => setChosen(each)}
-            />
-          ))}
-        </Row>
-      </ScrollView>
+      <ChipStrip
+        label="Category"
+        options={categories}
+        nameOf={(each) => each ?? 'Free'}
+        value={category ?? null}
+        onChange={setChosen}
+      />
       <RowGroup>
         {listed.map((prompt) => (
           <ListRow
@@ -88,6 +82,4 @@ export function PromptsScreen() {
 
 const styles = StyleSheet.create({
   suggestion: { gap: space.md },
-  strip: { flexGrow: 0, marginHorizontal: -space.gutter },
-  categories: { paddingHorizontal: space.gutter },
 });

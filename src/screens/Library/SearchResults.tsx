@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/ui/Banner';
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -71,7 +70,7 @@ interface Props {
 }
 
 export const SearchResults = memo(function SearchResults({ index, query }: Props) {
-  const list = useRef<FlashListRef<Searchable>>(null);
+  const list = useRef<FlatList<Searchable>>(null);
   const results = useMemo(() => searchLibrary(index, searchTerms(query)), [index, query]);
   const count = formatCount(results.length, 'result');
   const firstOnSuicide = results.find(({ treatsSuicide }) => treatsSuicide);
@@ -79,7 +78,7 @@ export const SearchResults = memo(function SearchResults({ index, query }: Props
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [results]);
 
   return (
-    <FlashList
+    <FlatList
       ref={list}
       data={results}
       renderItem={({ item }) => (
@@ -95,7 +94,8 @@ export const SearchResults = memo(function SearchResults({ index, query }: Props
       }
       ListEmptyComponent={NothingFound}
       ListFooterComponent={LockedBooksNote}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={5}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={pageContent}

@@ -11,9 +11,6 @@ import { screens } from './libraryScreens';
 
 jest.mock('../../services/chapters/files', () => ({ readChapterFile: async () => 'Bundled.' }));
 jest.mock('@expo/vector-icons/Ionicons', () => 'Icon');
-jest.mock('@shopify/flash-list', () => ({
-  FlashList: jest.requireActual('react-native').FlatList,
-}));
 View.prototype.getBoundingClientRect = () => ({ top: 0, height: 0 });
 configure({ asyncUtilTimeout: 30_000 });
 

@@ -1,10 +1,10 @@
 import { useLinkTo, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/ui/Button';
-import { Chip } from '../../components/ui/Chip';
+import { ChipStrip } from '../../components/ui/ChipStrip';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { Column, Row } from '../../components/ui/Layout';
+import { Column } from '../../components/ui/Layout';
 import { Page } from '../../components/ui/Page';
 import { ScreenTitle } from '../../components/ui/Screen';
 import { spanOfYear } from '../../rules/history';
@@ -59,19 +59,15 @@ export default function MementosScreen() {
           />
         }
       />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.bleed}>
-        <Row role="radiogroup" aria-label="Type of memento" style={styles.filters}>
-          {FILTERS.map((kind) => (
-            <Chip
-              key={kind ?? 'all'}
-              role="radio"
-              label={kind ? KINDS[kind].filter : 'All'}
-              selected={kind === query.kind}
-              onPress={() => setQuery({ kind, enough: PAGE })}
-            />
-          ))}
-        </Row>
-      </ScrollView>
+      <Column style={styles.filters}>
+        <ChipStrip
+          label="Type of memento"
+          options={FILTERS}
+          nameOf={(kind) => (kind ? KINDS[kind].filter : 'All')}
+          value={query.kind}
+          onChange={(kind) => setQuery({ kind, enough: PAGE })}
+        />
+      </Column>
       {!query.kind && <OnThisDayCard />}
     </>
   );
@@ -89,6 +85,5 @@ export default function MementosScreen() {
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1 },
-  bleed: { marginTop: space.sm, marginHorizontal: -space.gutter },
-  filters: { paddingHorizontal: space.gutter },
+  filters: { marginTop: space.sm },
 });

@@ -38,7 +38,7 @@ function Quote({ quote }: { quote: SavedQuote }) {
             icon="library-outline"
             title="Read the passage"
             onPress={() =>
-              navigation.navigate('Passage', { ...passage, ...(quoteId && { quoteId }) })
+              navigation.navigate('Passage', { ...passage, quoteId: quoteId ?? quote.id })
             }
           />
         )}

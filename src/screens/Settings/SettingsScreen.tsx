@@ -15,7 +15,7 @@ import { AccountRows } from './AccountRows';
 import { AppLockRow } from './AppLockRow';
 import { ContentRow } from './ContentRow';
 import { ReminderSettings } from './ReminderSettings';
-import { ThemePicker } from './ThemePicker';
+import { ThemePicker } from '../../components/domain/ThemePicker';
 
 export default function SettingsScreen() {
   const { navigate } = useNavigation();

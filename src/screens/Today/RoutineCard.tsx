@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
@@ -27,8 +26,6 @@ export function RoutineCard() {
   const begun = sittingToResume(sittings, id, now);
   const entry = useRoutineEntry(id);
   const done = begun ? undefined : entry;
-
-  useEffect(() => exercises.watch(), [exercises]);
 
   function words() {
     if (begun)

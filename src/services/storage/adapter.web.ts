@@ -1,10 +1,18 @@
-import { del, get, keys, set } from 'idb-keyval';
+import { createStore, del, get, keys, promisifyRequest } from 'idb-keyval';
 import type { KeyValueStorage } from './types';
+
+const store = createStore('keyval-store', 'keyval');
 
 // AsyncStorage would use localStorage here, which is full at 5 MB.
 export const storage: KeyValueStorage = {
-  keys: () => keys<string>(),
-  get: async (key) => (await get<string>(key)) ?? null,
-  set: (key, value) => set(key, value),
-  remove: (key) => del(key),
+  keys: () => keys<string>(store),
+  get: async (key) => (await get<string>(key, store)) ?? null,
+  remove: (key) => del(key, store),
+  set: (key, value) =>
+    store('readwrite', (values) => {
+      values.put(value, key);
+      // Left to commit by itself, a write is undone when the page closes first.
+      values.transaction.commit();
+      return promisifyRequest(values.transaction);
+    }),
 };

@@ -5,7 +5,7 @@ import { Text } from '../../../components/ui/Text';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useChangeProfile, useProfile } from '../../../hooks/useProfile';
 import { profileSchema } from '../../../rules/records/profile';
-import { ThemePicker } from '../../Settings/ThemePicker';
+import { ThemePicker } from '../../../components/domain/ThemePicker';
 
 const STEP = 2;
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Card } from '../../components/ui/Card';
-import { Text } from '../../components/ui/Text';
-import { Touchable } from '../../components/ui/Touchable';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { themedStyles } from '../../contexts/theme';
 import { useLargeText } from '../../hooks/useLargeText';
 import { THEMES, type Profile } from '../../rules/records/profile';
