@@ -15,6 +15,7 @@ import { Navigation } from './navigation/Navigation';
 import { partOfDay } from './rules/time';
 import { LaunchScreen } from './screens/Launch/LaunchScreen';
 import { LockGate } from './screens/Lock/LockGate';
+import { DeletionNotice } from './screens/Privacy/DeletionNotice';
 import type { Services } from './services';
 import { createLauncher } from './stores/launcher';
 import { fontFiles } from './theme/fontFiles';
@@ -30,6 +31,7 @@ function OpenApp({ reducedMotion }: { reducedMotion: boolean }) {
         <WithStorageBanner>
           <Navigation />
         </WithStorageBanner>
+        <DeletionNotice />
       </LockGate>
       <Toast />
     </Themed>

@@ -133,6 +133,16 @@ export function sampleRecords({
           : ({ kind: 'moment', refId: 'rain', title: 'Rain', seconds: 600 } as const);
         return { id: id(), ...what, entryId: null, day, completedAt, updatedAt: completedAt };
       }),
+    chat: every(10).flatMap((day) =>
+      (['user', 'assistant'] as const).map((role, turn) => {
+        const createdAt = at(day, `20:0${turn}`).toISOString();
+        const text =
+          role === 'user'
+            ? pick(SENTENCES)
+            : 'This is a sample reply. What part of that was yours to decide?';
+        return { id: id(), role, text, status: 'sent' as const, createdAt, updatedAt: createdAt };
+      }),
+    ),
     savedQuotes: every(14).map((day) => {
       const { id: quoteId, text, author, source, passage } = pick(quotes);
       const savedAt = at(day, '07:20').toISOString();

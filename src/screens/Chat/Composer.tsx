@@ -14,7 +14,7 @@ import { useSelect } from '../../hooks/useSelect';
 import { showsCrisisWording } from '../../rules/crisis';
 import { formatNumber } from '../../rules/format';
 import { radius } from '../../theme/tokens';
-import { growingInput } from './growingInput';
+import { growingInput } from '../../components/ui/growingInput';
 import type { ChatAccess } from './useChatAccess';
 
 const OFFLINE = 'Chat needs a connection.';

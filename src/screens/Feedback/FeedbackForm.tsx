@@ -14,7 +14,7 @@ import { feedbackFormSchema, reportOf } from '../../rules/feedback';
 import { formatCount } from '../../rules/format';
 import { selectSignedIn } from '../../stores/account';
 import { queuedIn } from '../../stores/feedback';
-import { growingInput } from '../Chat/growingInput';
+import { growingInput } from '../../components/ui/growingInput';
 import { RatingField } from './RatingField';
 
 export function FeedbackForm({ id, reported }: { id: string; reported?: string }) {

@@ -11,7 +11,6 @@ import { useAction } from '../../hooks/useAction';
 import { useSelect } from '../../hooks/useSelect';
 import { selectCovered, selectLocked } from '../../stores/appLock';
 import { space } from '../../theme/tokens';
-import { DeletionNotice } from '../Privacy/DeletionNotice';
 import { Concealed } from './Concealed';
 
 /** In the app switcher it is only the mark. Once the app is locked, it also offers the way in. */
@@ -52,7 +51,6 @@ export function LockGate({ children }: { children: ReactNode }) {
   return (
     <CoveredContext value={covered}>
       <Concealed hidden={covered}>{children}</Concealed>
-      <DeletionNotice />
       {covered && <Cover />}
     </CoveredContext>
   );

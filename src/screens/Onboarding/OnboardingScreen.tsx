@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import type { ScrollView } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { BirthDateField, LifespanField } from '../../components/domain/LifeFields';
 import { Mark } from '../../components/domain/Mark';
 import { ReminderField } from '../../components/domain/ReminderField';
 import { Button } from '../../components/ui/Button';
 import { IconTile } from '../../components/ui/Icon';
+import { Row } from '../../components/ui/Layout';
 import { Page } from '../../components/ui/Page';
 import { FirstWeeks } from './FirstWeeks';
 import { Step } from './Step';
@@ -52,12 +53,20 @@ export default function OnboardingScreen() {
           message="A private Stoic practice for five minutes a day. It begins with a look at your time."
         >
           <BirthDateField {...fields[step]} onSubmit={birth.submit} />
-          <Button
-            label="Restore from an export"
-            kind="text"
-            size="small"
-            onPress={() => navigation.navigate('Restore')}
-          />
+          <Row wrap style={styles.asides}>
+            <Button
+              label="Restore from an export"
+              kind="text"
+              size="small"
+              onPress={() => navigation.navigate('Restore')}
+            />
+            <Button
+              label="Privacy"
+              kind="text"
+              size="small"
+              onPress={() => navigation.navigate('Privacy')}
+            />
+          </Row>
         </Step>
       )}
       {step === 1 && (
@@ -82,3 +91,5 @@ export default function OnboardingScreen() {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ asides: { justifyContent: 'center', gap: 0 } });
