@@ -62,7 +62,7 @@ test('denied notifications disable the switches until the system settings allow 
 test('a browser says that reminders and widgets need the phone app', async ({ app, page }) => {
   await app.open('/settings', { records: RECORDS });
   await expect(daily(page)).toBeDisabled();
-  await expect(daily(page)).toContainText('Needs the phone app');
+  await expect(app.text('Reminders need the phone app')).toBeVisible();
   await expect(app.button('Open system settings')).toBeHidden();
   await app.restart('/clock');
   await expect(app.text('Widgets need the phone app')).toBeVisible();

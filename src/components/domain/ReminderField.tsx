@@ -1,8 +1,8 @@
 import { useStores } from '../../contexts/stores';
 import { useAction } from '../../hooks/useAction';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useSelect } from '../../hooks/useSelect';
 import { formatClockTime } from '../../rules/format';
-import type { ReminderPermission } from '../../services/reminders/types';
 import { Banner } from '../ui/Banner';
 import { RowGroup } from '../ui/ListRow';
 import { SwitchRow } from '../ui/SwitchRow';
@@ -19,19 +19,14 @@ interface Props {
   error?: string;
 }
 
-function obstacleTo(time: string | null, permission: ReminderPermission | null) {
-  if (permission === 'unavailable') return 'Needs the phone app';
-  if (permission !== 'denied') return undefined;
-  return time ? `${formatClockTime(time)}, once allowed` : 'Needs notifications';
-}
-
 /** A reminder's switch and time. While none can be delivered, it is off and the chosen time is kept. */
 export function ReminderField({ label, value, onChange, ...field }: Props) {
   const { reminders, services } = useStores();
   const { permission } = useSelect(reminders);
   const ask = useAction(reminders.requestPermission);
   const openSettings = useAction(() => services.reminders.openSettings());
-  const obstacle = obstacleTo(value, permission);
+  const largeText = useLargeText();
+  const blocked = permission === 'denied' || permission === 'unavailable';
 
   function turn(on: boolean) {
     onChange(on ? FIRST_TIME : null);
@@ -42,14 +37,21 @@ export function ReminderField({ label, value, onChange, ...field }: Props) {
     <>
       <RowGroup>
         <SwitchRow
-          icon="notifications-outline"
+          icon={largeText ? undefined : 'notifications-outline'}
           title={label}
-          detail={obstacle}
-          disabled={!!obstacle}
-          value={value !== null && !obstacle}
+          detail={blocked && value ? `Paused, set for ${formatClockTime(value)}` : undefined}
+          disabled={blocked}
+          value={value !== null && !blocked}
           onChange={turn}
         />
       </RowGroup>
+      {permission === 'unavailable' && (
+        <Banner
+          tone="muted"
+          icon="phone-portrait-outline"
+          message="Reminders need the phone app."
+        />
+      )}
       {permission === 'denied' && (
         <Banner
           icon="notifications-off-outline"
@@ -57,7 +59,7 @@ export function ReminderField({ label, value, onChange, ...field }: Props) {
           action={{ label: 'Open system settings', onPress: openSettings.run }}
         />
       )}
-      {value !== null && (!obstacle || value === '') && (
+      {value !== null && (!blocked || value === '') && (
         <TimeField label="Reminder time" value={value} onChange={onChange} {...field} />
       )}
     </>

@@ -5,7 +5,6 @@ import type { WidgetDay } from '../../rules/widgetSnapshot';
 import { column, spacer, text, tiles, type Face, type Room } from './parts';
 
 const COLUMNS = 10;
-const LARGEST_STEP = 14;
 
 // "16,436" is about this many times as wide as its font's size.
 const FIGURE_EMS = 3.4;
@@ -13,9 +12,7 @@ const FIGURE_EMS = 3.4;
 function yearTiles({ lifespanYears, yearsLived }: WidgetDay['clock'], room: Room) {
   const count = Math.max(lifespanYears, yearsLived + 1);
   const rows = Math.ceil(count / COLUMNS);
-  const step = Math.floor(
-    Math.min(LARGEST_STEP, room.height / rows, (room.width * 0.45) / COLUMNS),
-  );
+  const step = Math.floor(Math.min(room.height / rows, room.width / 2 / COLUMNS));
   return tiles({ count, lived: yearsLived, columns: COLUMNS, step });
 }
 
@@ -24,7 +21,7 @@ const tenthTiles = ({ percent }: WidgetDay['clock'], room: Room) =>
     count: COLUMNS,
     lived: Math.min(COLUMNS - 1, Math.floor((percent / 100) * COLUMNS)),
     columns: COLUMNS,
-    step: Math.floor(Math.min(LARGEST_STEP, room.width / COLUMNS)),
+    step: Math.min(room.height / 8, room.width / COLUMNS),
   });
 
 export function clockFace({ day, clock }: WidgetDay, room: Room): Face {

@@ -42,10 +42,10 @@ export function habitsFace({ habits }: WidgetDay, room: Room): Face {
     spacer,
     some && text(count, 'sansBold', 12, { ink: 'accent' }),
   );
-  const body = some ? list(habits, room) : text(NONE_DUE, 'sans', 13, { ink: 'muted', lines: 3 });
+  const body = some ? list(habits, room) : text(NONE_DUE, 'serif', 15, { ink: 'muted', lines: 3 });
   return {
     link: linkTo('habits'),
     label: some ? [`${count} done today`, ...spoken].join('. ') : NONE_DUE,
-    parts: [column(8, heading, body)],
+    parts: [column(8, heading, !some && spacer, body)],
   };
 }
