@@ -1,7 +1,11 @@
 import { z } from 'zod/v3';
 
+// zod's own datetime check builds its pattern anew for every value.
+const INSTANT =
+  /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+
 /** A moment in UTC, always as `toISOString` spells it, so moments sort as strings. */
-export const instantSchema = z.string().datetime({ precision: 3 });
+export const instantSchema = z.string().regex(INSTANT, 'Invalid datetime');
 
 /** A time on the wall clock, `HH:mm`. */
 export const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time.');

@@ -56,12 +56,17 @@ export const emptyChunk = <T>(key: string, period: string): Chunk<T> => ({
 });
 
 // With the comma or bracket that follows it.
-const storedLength = (record: unknown) =>
+export const storedLength = (record: unknown) =>
   record === undefined ? 0 : JSON.stringify(record).length + 1;
 
 /** Adds or replaces a record if the chunk has room. A chunk of its own always has. */
-export function tryPlace<T>(chunk: Chunk<T>, key: string, record: T): boolean {
-  const length = chunk.length + storedLength(record) - storedLength(chunk.records.get(key));
+export function tryPlace<T>(
+  chunk: Chunk<T>,
+  key: string,
+  record: T,
+  needed = storedLength(record),
+): boolean {
+  const length = chunk.length + needed - storedLength(chunk.records.get(key));
   const others = chunk.records.size - Number(chunk.records.has(key));
   if (length > CHUNK_LIMIT && others > 0) return false;
   chunk.records.set(key, record);

@@ -5,6 +5,7 @@ import {
   findChunkKeys,
   parseChunk,
   serializeChunk,
+  storedLength,
   takeOut,
   tryPlace,
   type Chunk,
@@ -96,12 +97,13 @@ export function createShelf<T extends Stamped>(
 
     /** Puts a record in the first of a read period's chunks with room. Damaged ones are passed over. */
     place(period: string, key: string, record: T): Chunk<T> {
+      const needed = storedLength(record);
       for (let part = 0; ; part++) {
         const storageKey = chunkKey(spec.name, period, period === DRAFT ? `${key}/${part}` : part);
         if (damaged.has(storageKey)) continue;
         const chunk = chunks.get(storageKey) ?? emptyChunk<T>(storageKey, period);
         chunks.set(storageKey, chunk);
-        if (tryPlace(chunk, key, record)) return chunk;
+        if (tryPlace(chunk, key, record, needed)) return chunk;
       }
     },
 
