@@ -30,7 +30,8 @@ export const SCENES: Scene[] = [
 export const MEDIA_FOLDER = join(__dirname, '../../assets/scenes');
 
 export const filesOf = ({ id }: Scene) => ({
-  video: join(MEDIA_FOLDER, `${id}.mp4`),
+  // Android names a resource without its extension, so this must differ from the sound.
+  video: join(MEDIA_FOLDER, `${id}-video.mp4`),
   poster: join(MEDIA_FOLDER, `${id}.jpg`),
   sound: join(MEDIA_FOLDER, `${id}.m4a`),
 });

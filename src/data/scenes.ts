@@ -12,7 +12,7 @@ export const SCENES: readonly Scene[] = [
     description: 'On a still lake',
     premium: false,
     posterAsset: require('../../assets/scenes/rain.jpg'),
-    videoAsset: require('../../assets/scenes/rain.mp4'),
+    videoAsset: require('../../assets/scenes/rain-video.mp4'),
     audioAsset: require('../../assets/scenes/rain.m4a'),
   },
   {
@@ -21,7 +21,7 @@ export const SCENES: readonly Scene[] = [
     description: 'Slow waves at sunset',
     premium: false,
     posterAsset: require('../../assets/scenes/shore.jpg'),
-    videoAsset: require('../../assets/scenes/shore.mp4'),
+    videoAsset: require('../../assets/scenes/shore-video.mp4'),
     audioAsset: require('../../assets/scenes/shore.m4a'),
   },
   {
@@ -30,7 +30,7 @@ export const SCENES: readonly Scene[] = [
     description: 'A crackling fire',
     premium: true,
     posterAsset: require('../../assets/scenes/hearth.jpg'),
-    videoAsset: require('../../assets/scenes/hearth.mp4'),
+    videoAsset: require('../../assets/scenes/hearth-video.mp4'),
     audioAsset: require('../../assets/scenes/hearth.m4a'),
   },
   {
@@ -39,7 +39,7 @@ export const SCENES: readonly Scene[] = [
     description: 'Above the clouds',
     premium: true,
     posterAsset: require('../../assets/scenes/wind.jpg'),
-    videoAsset: require('../../assets/scenes/wind.mp4'),
+    videoAsset: require('../../assets/scenes/wind-video.mp4'),
     audioAsset: require('../../assets/scenes/wind.m4a'),
   },
   {
@@ -48,7 +48,7 @@ export const SCENES: readonly Scene[] = [
     description: 'Crickets and fireflies',
     premium: true,
     posterAsset: require('../../assets/scenes/night.jpg'),
-    videoAsset: require('../../assets/scenes/night.mp4'),
+    videoAsset: require('../../assets/scenes/night-video.mp4'),
     audioAsset: require('../../assets/scenes/night.m4a'),
   },
   {
@@ -57,7 +57,7 @@ export const SCENES: readonly Scene[] = [
     description: 'Birdsong at first light',
     premium: true,
     posterAsset: require('../../assets/scenes/forest.jpg'),
-    videoAsset: require('../../assets/scenes/forest.mp4'),
+    videoAsset: require('../../assets/scenes/forest-video.mp4'),
     audioAsset: require('../../assets/scenes/forest.m4a'),
   },
 ];
