@@ -4,5 +4,6 @@ const production = require('../metro.config');
 const config = getDefaultConfig(__dirname);
 
 config.resolver.assetExts = production.resolver.assetExts;
+config.cacheVersion = production.cacheVersion;
 
 module.exports = config;
