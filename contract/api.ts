@@ -10,6 +10,7 @@ export const CHAT_HISTORY_LIMIT = 20;
 export const CHAT_TEXT_LIMIT = 4000;
 export const FREE_CHATS_PER_DAY = 10;
 export const FEEDBACK_TEXT_LIMIT = 2000;
+export const FEEDBACK_PER_DAY = 20;
 
 export const ERROR_CODES = [
   'invalid_request',
@@ -19,6 +20,7 @@ export const ERROR_CODES = [
   'not_found',
   'too_large',
   'too_many_codes',
+  'too_much_feedback',
   'daily_limit',
   'internal',
   'model_failed',

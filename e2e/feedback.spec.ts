@@ -21,7 +21,7 @@ test('feedback written offline is queued, and sent exactly once', async ({
   await page.getByRole('radio', { name: '4 stars' }).click();
   await context.setOffline(true);
   await app.button('Send').click();
-  await expect(app.text('as soon as Hodie reaches the server')).toBeVisible();
+  await expect(app.text('as soon as the server can take it')).toBeVisible();
 
   await context.setOffline(false);
   await expect(app.text('Your feedback has been sent.')).toBeVisible();

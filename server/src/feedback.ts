@@ -1,7 +1,8 @@
 import type { RequestHandler } from 'express';
 
-import { feedbackBodySchema } from '../../contract/api';
+import { FEEDBACK_PER_DAY, feedbackBodySchema } from '../../contract/api';
 import { requireAccount } from './auth/sessions';
+import { ApiError } from './http/apiError';
 import { parseInput } from './http/body';
 import type { Services } from './services';
 import { replaceUnencodable } from './text';
@@ -11,13 +12,19 @@ export function saveFeedback({ database }: Services): RequestHandler {
     const account = await requireAccount(database, request);
     const { id, text, rating, log } = parseInput(feedbackBodySchema, request.body);
 
-    // The lock makes feedback that races the account's deletion go with the account.
-    await database.query({
-      text: `insert into feedback (id, account_id, text, rating, log)
-             select $1, id, $3, $4, $5 from accounts where id = $2 for key share
-             on conflict (id) do nothing`,
-      values: [id, account.id, replaceUnencodable(text), rating, log ? JSON.stringify(log) : null],
+    const { rows } = await database.query<{ wait: number | null }>({
+      text: 'select store_feedback($1, $2, $3, $4, $5, $6) as wait',
+      values: [
+        account.id,
+        id,
+        replaceUnencodable(text),
+        rating,
+        JSON.stringify(log),
+        FEEDBACK_PER_DAY,
+      ],
     });
+    const retryAfterSeconds = rows[0]?.wait;
+    if (retryAfterSeconds) throw new ApiError('too_much_feedback', { retryAfterSeconds });
     response.status(204).end();
   };
 }

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
 import { ACTIVITY_LOG_LIMIT, CRASH_FRAME_LIMIT } from '../../contract/activity';
-import { inParallel, newFeedback } from './support/api';
+import { FEEDBACK_PER_DAY } from '../../contract/api';
+import { assertError, inParallel, newFeedback, retryAfterHours } from './support/api';
 import { prepareServers } from './support/testServer';
 
 const STORED = 'select id, text, rating, log from feedback';
@@ -17,6 +18,27 @@ describe('feedback', () => {
     assert.deepEqual(await inParallel(5, () => api.feedback(token, feedback)), { 204: 5 });
     assert.equal((await api.feedback(token, { ...feedback, text: 'Changed.' })).status, 204);
     assert.deepEqual(await world.sql(STORED), [{ ...feedback, log: null }]);
+  });
+
+  it('is limited for each account, also in parallel, until a day has passed', async (t) => {
+    const { api, world, signIn } = await serve(t);
+    const token = await signIn();
+    const [first, refused] = [newFeedback(), newFeedback()];
+    await api.feedback(token, first);
+    assert.deepEqual(await inParallel(FEEDBACK_PER_DAY + 9, () => api.feedback(token)), {
+      204: FEEDBACK_PER_DAY - 1,
+      429: 10,
+    });
+
+    const answer = await api.feedback(token, refused);
+    assertError(answer, 429, 'too_much_feedback');
+    assert.equal(retryAfterHours(answer), 24);
+    assert.equal((await api.feedback(token, first)).status, 204);
+    assert.equal((await api.feedback(await signIn())).status, 204);
+
+    await world.sql("update feedback set received_at = received_at - interval '24 hours'");
+    assert.equal((await api.feedback(token, refused)).status, 204);
+    assert.equal((await world.sql(STORED)).length, FEEDBACK_PER_DAY + 2);
   });
 
   it('keeps the longest text with a rating and the largest activity log', async (t) => {

@@ -44,6 +44,21 @@ test('after a lost answer it goes again under the same id, and holds up no other
   expect(app.api.sendFeedback.mock.calls.map(([, body]) => body)).toEqual([first, second, first]);
 });
 
+test("over the server's limit it waits in the queue, and goes when there is room", async () => {
+  const app = await open();
+  const late = note('One more thing');
+  app.api.sendFeedback.mockRejectedValue(new ApiError('too_much_feedback'));
+  await app.feedback.queue(late);
+  await jest.advanceTimersByTimeAsync(3_600_000);
+  expect(queuedIn(app.feedback.outbox.getState())).toMatchObject([late]);
+  expect(app.account.getState().status).toBe('signedIn');
+  expect(app.account.connection.getState().reachable).toBe(true);
+
+  app.api.sendFeedback.mockResolvedValue();
+  await jest.advanceTimersByTimeAsync(300_000);
+  expect(app.feedback.outbox.getState().all()).toMatchObject([{ ...late, status: 'sent' }]);
+});
+
 test("the store's review prompt follows any rating, but not the report of a reply", async () => {
   const app = await open();
   await app.feedback.queue(note('This reply was unkind'), { reporting: true });

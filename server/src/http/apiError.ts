@@ -8,6 +8,7 @@ const ANSWERS: Record<ErrorCode, [status: number, message: string]> = {
   not_found: [404, 'There is nothing at this address.'],
   too_large: [413, 'The body is too large.'],
   too_many_codes: [429, 'Too many codes were requested. Try again later.'],
+  too_much_feedback: [429, 'Too much feedback was sent in a day. Try again later.'],
   daily_limit: [429, "Today's free messages are used up."],
   internal: [500, 'Something went wrong on the server.'],
   model_failed: [502, 'The companion could not answer.'],

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { GoneScreen } from '../../components/domain/DeadEnds';
 import { Button } from '../../components/ui/Button';
-import { EmptyState, Loading } from '../../components/ui/EmptyState';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
+import { WaitingScreen } from '../../components/ui/WaitingScreen';
 import { useStores } from '../../contexts/stores';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useParams } from '../../hooks/useParams';
@@ -15,9 +16,7 @@ import { FeedbackForm } from './FeedbackForm';
 function Thanks({ sent }: { sent: boolean }) {
   const { navigate } = useNavigation();
   const needsSignIn = !useSelect(useStores().account, selectSignedIn) && !sent;
-  const when = needsSignIn
-    ? 'as soon as you have signed in'
-    : 'as soon as Hodie reaches the server';
+  const when = needsSignIn ? 'as soon as you have signed in' : 'as soon as the server can take it';
   return (
     <Screen
       footer={
@@ -58,11 +57,5 @@ export default function FeedbackScreen() {
   if (status) return <Thanks sent={status === 'sent'} />;
   if (report === undefined || reported !== undefined)
     return <FeedbackForm id={id} reported={reported} />;
-  return chat.complete ? (
-    <GoneScreen what="reply" />
-  ) : (
-    <Screen>
-      <Loading />
-    </Screen>
-  );
+  return chat.complete ? <GoneScreen what="reply" /> : <WaitingScreen />;
 }
