@@ -9,7 +9,7 @@ test('a bad address and a wrong code are explained, and a resent code can be pas
 }) => {
   await app.open('/settings');
   await app.text('Only for chat and feedback').click();
-  await page.getByRole('textbox', { name: 'Email' }).fill('marcia@');
+  await page.getByRole('textbox', { name: 'Email' }).fill('reader@');
   await app.button('Send code').click();
   await expect(page.getByRole('alert')).toHaveText('Enter a whole email address.');
 

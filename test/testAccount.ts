@@ -62,7 +62,7 @@ export async function openTestAccount(
     keychain,
     api: app.services.api,
     stop: () => stops.forEach((stop) => stop()),
-    signIn: () => app.account.signIn('marcia@example.org', '123456'),
+    signIn: () => app.account.signIn('reader@example.org', '123456'),
     setOnline: (online) => tellNetwork(online),
   };
 }

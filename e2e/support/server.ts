@@ -31,7 +31,7 @@ function driveServer(url) {
     url,
     api,
     codeFor,
-    newEmail: () => `marcia${++users}@example.org`,
+    newEmail: () => `reader${++users}@example.org`,
     async tokenFor(email) {
       await api.requestCode({ email });
       return (await api.verify({ email, code: await codeFor(email) })).token;

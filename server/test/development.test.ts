@@ -13,7 +13,7 @@ import { spawnProgram, spawnServer, spawnTemporaryStack } from '../../dev/server
 import { apiAt, assertError, assertReply, inParallel, type Api } from './support/api';
 
 const ENTRY = 'dev/server/main.ts';
-const EMAIL = 'seneca@hodie.test';
+const EMAIL = 'reader@hodie.test';
 const CODE_PATH = `/dev/code?email=${EMAIL}`;
 
 async function signIn(api: Api) {

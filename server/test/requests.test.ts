@@ -4,7 +4,7 @@ import { describe, it } from 'node:test';
 import { assertError, assertReply, newChat, newFeedback } from './support/api';
 import { prepareServers } from './support/testServer';
 
-const email = 'zeno@hodie.test';
+const email = 'reader@hodie.test';
 const turn = { role: 'user', text: 'Hello.' };
 const event = { kind: 'event', at: '2026-01-10T12:00:00Z', name: 'app_opened' };
 

@@ -7,17 +7,17 @@ import { assertError, inParallel, newChat, newEmail, wrongCode } from './support
 import { everyRow } from './support/tables';
 import { prepareServers } from './support/testServer';
 
-const email = 'marcus@hodie.test';
+const email = 'reader@hodie.test';
 
 describe('sign-in', () => {
   const serve = prepareServers();
 
   it('mails a code, and treats spellings of one address as one account', async (t) => {
     const { api, world, signIn } = await serve(t);
-    await api.requestCode('  Marcus@Hodie.TEST ');
+    await api.requestCode('  Reader@Hodie.TEST ');
     const { from, to, code } = world.mails[0] ?? assert.fail();
     assert.deepEqual({ from, to }, { from: 'codes@hodie.test', to: email });
-    assert.equal((await api.verify('MARCUS@hodie.test\n', code)).status, 200);
+    assert.equal((await api.verify('READER@hodie.test\n', code)).status, 200);
 
     await signIn(email);
     assert.deepEqual(await world.sql('select email from accounts'), [{ email }]);

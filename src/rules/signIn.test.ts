@@ -6,5 +6,5 @@ test.each(['012345', ' 012 345 ', '012-345', '０１２３４５', 'Code: 012345
 );
 
 test('an address is tidied as the server tidies it', () => {
-  expect(emailFormSchema.parse({ email: ' Marcia@Example.org ' }).email).toBe('marcia@example.org');
+  expect(emailFormSchema.parse({ email: ' Reader@Example.org ' }).email).toBe('reader@example.org');
 });

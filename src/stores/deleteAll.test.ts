@@ -51,10 +51,10 @@ test('an unconfirmed deletion is retried without a profile until it is confirmed
 
 test('no code is asked for until the deletion is confirmed', async () => {
   const app = await restartAfterOfflineDeletion(refusing('internal'));
-  await expect(app.account.requestCode('marcia@example.org')).rejects.toThrow();
+  await expect(app.account.requestCode('reader@example.org')).rejects.toThrow();
   expect(app.api.requestCode).not.toHaveBeenCalled();
   app.api.deleteAccount.mockResolvedValue();
-  await app.account.requestCode('marcia@example.org');
+  await app.account.requestCode('reader@example.org');
   expect(app.keychain.size).toBe(0);
 });
 
