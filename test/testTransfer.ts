@@ -1,6 +1,7 @@
 import { keyOf } from '../src/rules/transfer/lists';
 import { readFile } from '../src/rules/transfer/readFile';
 import { NO_ANSWERS, transferOf } from '../src/stores/transfer';
+import { exercisesOn } from './sittings';
 import { openTestCore } from './testCore';
 
 const unheard = () => undefined;
@@ -20,9 +21,11 @@ export const inOrder = (lists) =>
 /** A device in memory that can export and import. Takes the options of `openTestCore`. */
 export const openDevice = (options) =>
   openTestCore((core) => {
-    const transfer = transferOf(core);
+    const exercises = exercisesOn(core);
+    const transfer = transferOf({ ...core, exercises });
     const preview = async (file) => transfer.preview(await file, unheard);
     return {
+      exercises,
       transfer,
       preview,
       exportAll: () => transfer.makeExport(unheard),

@@ -27,20 +27,22 @@ const stepSchema = exerciseStepSchema.extend({
 });
 
 /** One pass through an exercise or a routine. It keeps its questions, which new content may reword. */
-export const sittingSchema = z.object({
-  // Also the id of the entry that it becomes.
-  id: idSchema,
-  logId: idSchema,
-  exerciseId: idSchema,
-  title: z.string(),
-  steps: z.array(stepSchema),
-  at: z.number().int().nonnegative(),
-  mood: entrySchema.shape.mood,
-  day: daySchema,
-  activeMs: z.number().nonnegative(),
-  finishedAt: z.nullable(instantSchema),
-  updatedAt: instantSchema,
-});
+export const sittingSchema = z
+  .object({
+    // Also the id of the entry that it becomes.
+    id: idSchema,
+    logId: idSchema,
+    exerciseId: idSchema,
+    title: z.string(),
+    steps: z.array(stepSchema),
+    at: z.number().int().nonnegative(),
+    mood: entrySchema.shape.mood,
+    day: daySchema,
+    activeMs: z.number().nonnegative(),
+    finishedAt: z.nullable(instantSchema),
+    updatedAt: instantSchema,
+  })
+  .refine(({ at, steps }) => at < steps.length, 'It is past its last step.');
 
 export type Item = z.infer<typeof itemSchema>;
 export type Step = z.infer<typeof stepSchema>;

@@ -1,34 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { createMemoryStorage } from '../../dev/fakes/storage';
+import { answered, CONTROL, exercisesOn } from '../../test/sittings';
 import { openTestCore } from '../../test/testCore';
-import { EXERCISES } from '../data/exercises';
 import { ROUTINES } from '../data/routines';
 import { addDays } from '../rules/days';
 import { routineFor } from '../rules/routines';
-import { guideFor, newSitting, withAnswer } from '../rules/sitting';
+import { newSitting } from '../rules/sitting';
 import { bodyOf } from '../rules/sittingEntry';
-import { createExercises } from './exercises';
-import { createPractice } from './practice';
-import { createSubscription } from './subscription';
 
-const CONTROL = guideFor(EXERCISES[0]);
-
-const open = (options) =>
-  openTestCore(
-    (core) => ({
-      exercises: createExercises(core, createPractice(core, createSubscription(core))),
-    }),
-    options,
-  );
+const open = (options) => openTestCore((core) => ({ exercises: exercisesOn(core) }), options);
 
 // Storage in memory needs no timers, so everything has landed by the next one.
 const settle = () => new Promise((resolve) => setTimeout(resolve));
-
-function answered(guide, text = 'Be patient.') {
-  const sitting = newSitting(guide, randomUUID);
-  const at = sitting.steps.findIndex(({ kind }) => kind === 'text');
-  return { ...sitting, ...withAnswer(sitting, at, { text }) };
-}
 
 async function watching(sitting) {
   const app = await open();

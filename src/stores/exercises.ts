@@ -8,7 +8,7 @@ import type { Practice } from './practice';
 import type { SaveOutcome } from './storage/writer';
 
 export function createExercises(
-  { database, records, calendar, notices, activity }: Core,
+  { services, database, records, calendar, notices, activity }: Core,
   practice: Practice,
 ) {
   const sittings = database.collection({
@@ -99,6 +99,15 @@ export function createExercises(
       // Marked first, so that the next start completes whatever a kill cuts short.
       await sittings.put(finished);
       return file(finished);
+    },
+
+    /** Takes sittings from a file. They get new ids, since the old ones may yet be finished elsewhere. */
+    async adopt(restored: readonly Sitting[]) {
+      const outcome = await sittings.adopt(
+        restored.map((sitting) => ({ ...sitting, id: services.newId(), logId: services.newId() })),
+      );
+      await fileLeftovers();
+      return outcome;
     },
 
     watch() {

@@ -1,17 +1,19 @@
 import { z } from 'zod/v3';
+import { Refusal } from '../rules/errors';
 import { idSchema } from '../rules/records/fields';
+import type { Sitting } from '../rules/sitting';
 import { instantSchema, nowInstant } from '../rules/time';
 import { checkSize, type RawFile } from '../rules/transfer/archive';
 import type { DateOrder } from '../rules/transfer/dates';
 import type { Incoming } from '../rules/transfer/incoming';
-import type { Kind } from '../rules/transfer/lists';
+import { KINDS, type AnyRecord, type Kind, type Lists } from '../rules/transfer/lists';
 import { idsMadeBy, planMerge, writesOf } from '../rules/transfer/merge';
 import { inBatches, shareOut, type Pace } from '../rules/transfer/pace';
 import { readFile } from '../rules/transfer/readFile';
 import { placeMoods, type MoodAnswers } from '../rules/transfer/sources/daylio';
 import { writeExport } from '../rules/transfer/writeExport';
-import { Refusal } from '../rules/errors';
 import type { Core } from './core';
+import type { Exercises } from './exercises';
 import { adoptLists, readLists } from './records';
 import { KEY_PREFIX } from './storage/chunks';
 import type { SaveOutcome } from './storage/writer';
@@ -49,7 +51,9 @@ function stopUnlessSaved(outcome: SaveOutcome) {
   );
 }
 
-function createTransfer({ services, database, records, calendar, activity }: Core) {
+type Needs = Core & { exercises: Exercises };
+
+function createTransfer({ services, database, records, calendar, activity, exercises }: Needs) {
   const imported = database.collection({
     name: 'imported',
     schema: importedSchema,
@@ -62,20 +66,31 @@ function createTransfer({ services, database, records, calendar, activity }: Cor
     return all().map(({ id }) => id);
   }
 
+  // Sittings first: one that moves into the journal meanwhile is then seen twice, and never missed.
+  const readAll = async (): Promise<Lists> => ({
+    sittings: exercises.sittings.getState().all(),
+    ...(await readLists(records)),
+  });
+
+  const store = (kind: Kind, batch: AnyRecord[]) =>
+    kind === 'sittings'
+      ? exercises.adopt(batch as Sitting[])
+      : adoptLists(records, { [kind]: batch });
+
   const plan = async (incoming: Incoming) =>
-    planMerge(await readLists(records), incoming, new Set(await importedIds()));
+    planMerge(await readAll(), incoming, new Set(await importedIds()));
 
   // Only the user's records: a damaged chunk of the plan or the sign-in stays on the device.
   const damagedRecords = () =>
     Object.fromEntries(
       Object.entries(database.health.getState().damaged).filter(([key]) =>
-        Object.keys(records).some((name) => key.startsWith(`${KEY_PREFIX}${name}/`)),
+        ['profile', ...KINDS].some((name) => key.startsWith(`${KEY_PREFIX}${name}/`)),
       ),
     );
 
   return {
     async makeExport(onProgress: OnProgress) {
-      const lists = await readLists(records);
+      const lists = await readAll();
       const extras = { imported: await importedIds(), damaged: damagedRecords() };
       const bytes = await writeExport(lists, extras, createPace(onProgress));
       activity.log('data_exported');
@@ -113,7 +128,7 @@ function createTransfer({ services, database, records, calendar, activity }: Cor
       const counts: Partial<Record<Kind, number>> = {};
       const steps = shareOut(batches, createPace(onProgress), ({ batch }) => batch.length);
       for (const [{ kind, batch }, pace] of steps) {
-        stopUnlessSaved(await adoptLists(records, { [kind]: batch }));
+        stopUnlessSaved(await store(kind, batch));
         counts[kind] = (counts[kind] ?? 0) + batch.length;
         await pace(1);
       }
@@ -139,8 +154,8 @@ export type Applied = Awaited<ReturnType<Transfer['apply']>>;
 const opened = new WeakMap<Core['database'], Transfer>();
 
 /** Made on first use and not with the other stores, which keeps the CSV and ZIP libraries out of start-up. */
-export function transferOf(core: Core): Transfer {
-  const transfer = opened.get(core.database) ?? createTransfer(core);
-  opened.set(core.database, transfer);
+export function transferOf(stores: Needs): Transfer {
+  const transfer = opened.get(stores.database) ?? createTransfer(stores);
+  opened.set(stores.database, transfer);
   return transfer;
 }

@@ -7,6 +7,7 @@ import { checkSchema, habitSchema } from '../records/habit';
 import { ownPatternSchema, practiceLogSchema } from '../records/practice';
 import { profileSchema } from '../records/profile';
 import { readingPositionSchema, savedQuoteSchema } from '../records/reading';
+import { sittingSchema } from '../sitting';
 import * as cell from './cells';
 import type { AnyRecord, Kind, RecordOf } from './lists';
 
@@ -19,6 +20,7 @@ export const manifestSchema = z.object({
   patterns: z.array(ownPatternSchema).readonly(),
   positions: z.array(readingPositionSchema).readonly(),
   chat: z.array(chatMessageSchema).readonly(),
+  sittings: z.array(sittingSchema).readonly().default([]),
   imported: z.array(idSchema).readonly(),
   damaged: z.record(z.string()),
 });

@@ -5,6 +5,7 @@ import { checkKey, type Habit, type HabitCheck } from '../records/habit';
 import type { OwnPattern, PracticeLog } from '../records/practice';
 import type { Profile } from '../records/profile';
 import type { ReadingPosition, SavedQuote } from '../records/reading';
+import type { Sitting } from '../sitting';
 
 export interface RecordOf {
   entries: Entry;
@@ -17,6 +18,7 @@ export interface RecordOf {
   patterns: OwnPattern;
   positions: ReadingPosition;
   chat: ChatMessage;
+  sittings: Sitting;
 }
 
 export type Kind = keyof RecordOf;
@@ -35,6 +37,7 @@ export const NOUNS: Record<Kind, [one: string, many?: string]> = {
   patterns: ['breathing pattern'],
   positions: ['reading position'],
   chat: ['chat message'],
+  sittings: ['unfinished exercise'],
 };
 
 export const KINDS = Object.keys(NOUNS) as Kind[];

@@ -2,6 +2,7 @@ import { PROFILE_DEFAULTS, type Profile } from '../records/profile';
 import { findConflicts, type Conflict } from './conflicts';
 import type { Incoming } from './incoming';
 import { keyOf, KINDS, type AnyRecord, type Kind, type Lists } from './lists';
+import { holdsAnswers } from './unfinished';
 
 /**
  * What becomes of a record in the file. `kept`: it differs, and the one here stays. `binned`: it is
@@ -44,7 +45,11 @@ export function planMerge(here: Lists, incoming: Incoming, imported: ReadonlySet
     return erased ? 'erased' : 'added';
   }
 
-  const fateOf = restoring ? fateInRestore : fateInImport;
+  function fateOf(record: AnyRecord, stored?: AnyRecord): Fate {
+    if ('steps' in record) return holdsAnswers(here, record) ? 'same' : 'added';
+    return (restoring ? fateInRestore : fateInImport)(record, stored);
+  }
+
   const tallies = KINDS.flatMap((kind) => {
     const records = incoming.lists[kind] ?? [];
     if (records.length === 0) return [];

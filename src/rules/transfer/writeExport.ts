@@ -5,6 +5,7 @@ import { EXPORT_VERSION, MANIFEST, TABLES, type Manifest, type TableFormat } fro
 import { writeJson } from './json';
 import type { Lists } from './lists';
 import { inBatches, mapPaced, shareOut, stretch, type Pace } from './pace';
+import { unfinishedIn } from './unfinished';
 
 const ROWS_AT_ONCE = 200;
 
@@ -47,6 +48,7 @@ export async function writeExport(
     patterns,
     positions,
     chat,
+    sittings: unfinishedIn(lists),
     ...extras,
   };
   const habitNames = new Map(lists.habits.map(({ id, name }) => [id, name]));

@@ -35,6 +35,7 @@ const ICONS: Record<Kind, IconName> = {
   patterns: 'pulse-outline',
   positions: 'library-outline',
   chat: 'chatbubble-outline',
+  sittings: 'create-outline',
 };
 
 export function PreviewStep({ preview: { fileName, incoming, merge }, onImport, onCancel }: Props) {

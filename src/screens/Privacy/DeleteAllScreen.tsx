@@ -9,8 +9,10 @@ import { TextField } from '../../components/ui/TextField';
 import { RestartContext, useStores } from '../../contexts/stores';
 import { useForm } from '../../hooks/useForm';
 import { useSelect } from '../../hooks/useSelect';
+import { formatCount } from '../../rules/format';
 import type { AccountState } from '../../stores/account';
 import { deleteAll } from '../../stores/deleteAll';
+import { queuedIn } from '../../stores/feedback';
 
 const WORD = 'DELETE';
 
@@ -23,6 +25,7 @@ function Confirmation({ status, email }: AccountState) {
   const stores = useStores();
   const restart = use(RestartContext);
   const accountStays = email !== null && status !== 'signedIn';
+  const unsent = useSelect(stores.feedback.outbox, (view) => queuedIn(view).length);
   const form = useForm(confirmationSchema, { word: '' }, () => deleteAll(stores, restart));
   // Anything written elsewhere while the server is being asked would be wiped with the rest.
   usePreventRemove(form.busy, () => stores.notices.show('Deleting. This takes a moment.'));
@@ -30,7 +33,7 @@ function Confirmation({ status, email }: AccountState) {
   return (
     <Screen
       title="Delete all data"
-      subtitle={`Your journal, habits, goals, chat, settings and reminders are erased from this device${
+      subtitle={`Your journal, unfinished exercises, habits, goals, chat, settings and reminders are erased from this device${
         status === 'signedIn' ? `, and the account ${email} from the server` : ''
       }. This can't be undone.`}
       footer={
@@ -48,6 +51,12 @@ function Confirmation({ status, email }: AccountState) {
           tone={status === 'lapsed' ? 'danger' : 'amber'}
           message={`Nothing is deleted yet. You are signed out, so the account ${email} would stay on the server.`}
           action={{ label: 'Sign in first', onPress: () => navigate('SignIn') }}
+        />
+      )}
+      {unsent > 0 && (
+        <Banner
+          icon="time-outline"
+          message={`${formatCount(unsent, 'note')} of feedback will be deleted unsent. An export doesn't hold feedback.`}
         />
       )}
       <TextField

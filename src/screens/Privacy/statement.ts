@@ -9,6 +9,7 @@ export const STATEMENT = [
     paragraphs: [
       "Your journal, habits, goals, birth date and chat are stored on this device. Hodie adds no encryption to the device's own.",
       "The app lock hides Hodie's screens. It doesn't hide widgets or reminders.",
+      'On Android, other apps can read the picture of a widget that you place, with the days left or the habits that it shows. Widgets never show your journal.',
     ],
   },
   {
@@ -48,7 +49,7 @@ export const STATEMENT = [
     icon: 'trash-outline',
     title: 'Taking it with you, or deleting it',
     paragraphs: [
-      'Export is free, always. The file is not encrypted, so keep it somewhere safe.',
+      'Export is free, always. It leaves out Recently deleted and your feedback. The file is not encrypted, so keep it somewhere safe.',
       "Delete all data clears this device and, if you are signed in, your account and feedback on the server. If the server can't be reached, Hodie keeps trying. It doesn't cancel a subscription, or reach earlier backups and exports that you saved elsewhere.",
     ],
   },

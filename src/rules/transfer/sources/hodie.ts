@@ -100,7 +100,7 @@ export const readExport: Source = async (files, reading) => {
   if (lost) throw new Refusal(`${lost.file} is missing from this export. Choose the whole ZIP.`);
 
   const { lists, notes } = await readTables(found, reading);
-  const { profile, patterns, positions, chat, imported, damaged } = manifest;
+  const { profile, patterns, positions, chat, sittings, imported, damaged } = manifest;
   const damage = noteOn(
     Object.keys(damaged).length,
     ['damaged part'],
@@ -108,7 +108,7 @@ export const readExport: Source = async (files, reading) => {
   );
   return {
     source: 'Hodie',
-    lists: { ...lists, profile: profile ? [profile] : [], patterns, positions, chat },
+    lists: { ...lists, profile: profile ? [profile] : [], patterns, positions, chat, sittings },
     notes: [...notes, ...damage],
     imported,
   };
