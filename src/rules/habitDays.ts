@@ -1,4 +1,5 @@
 import { addDays, daysBetween, yearOf, type Day } from './days';
+import type { ByPeriod } from './history';
 import { checkKey, type Habit, type HabitCheck } from './records/habit';
 import { isScheduled } from './schedule';
 
@@ -8,14 +9,7 @@ export const RECENT_DAYS = 30;
 export interface HabitHistory {
   habit: Habit;
   today: Day;
-  checks: {
-    get(key: string): HabitCheck | undefined;
-    /** Keeps its identity until a check of that year changes. */
-    inPeriod(year: string): readonly HabitCheck[];
-    /** The years that hold checks, newest first. */
-    periods: readonly string[];
-    isLoaded(year: string): boolean;
-  };
+  checks: ByPeriod<HabitCheck> & { get(key: string): HabitCheck | undefined };
 }
 
 /** Stands in for a figure that can't be known until this year is loaded. */

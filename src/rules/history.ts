@@ -1,4 +1,4 @@
-import type { Day } from './days';
+import { addDays, addMonths, startOfMonth, startOfWeek, type Day } from './days';
 
 /** Days from one to another, both included. */
 export interface Span {
@@ -8,7 +8,9 @@ export interface Span {
 
 /** Records kept by year or by month, some of which may not be loaded yet. */
 export interface ByPeriod<T> {
+  /** Newest first, loaded or not. */
   periods: readonly string[];
+  /** Keeps its identity until a record of that period changes. */
   inPeriod(period: string): readonly T[];
   isLoaded(period: string): boolean;
 }
@@ -17,6 +19,21 @@ export const isInSpan = (day: Day, { from, to }: Span) => day >= from && day <= 
 
 export const spanOfYear = (year: number | string) =>
   ({ from: `${year}-01-01`, to: `${year}-12-31` }) as Span;
+
+export type Unit = 'day' | 'week' | 'month';
+
+/** The last `count` days, weeks or months, oldest first. The newest ends today. */
+export function recentSpans(today: Day, unit: Unit, count: number, firstWeekday: number): Span[] {
+  const startOf = {
+    day: (offset: number) => addDays(today, offset),
+    week: (offset: number) => addDays(startOfWeek(today, firstWeekday), offset * 7),
+    month: (offset: number) => addMonths(startOfMonth(today), offset),
+  }[unit];
+  return Array.from({ length: count }, (_, place) => {
+    const offset = place + 1 - count;
+    return { from: startOf(offset), to: offset === 0 ? today : addDays(startOf(offset + 1), -1) };
+  });
+}
 
 export const periodsTouching = ({ periods }: ByPeriod<unknown>, { from, to }: Span) =>
   periods.filter((period) => period <= to && (period >= from || from.startsWith(period)));

@@ -1,6 +1,7 @@
 import { DELETED, entryOn, practiceOn } from '../../test/pastRecords';
 import { addDays } from './days';
-import { minutesIn, moodsAroundHabit, moodsByDay, recentSpans } from './insights';
+import { recentSpans } from './history';
+import { minutesIn, moodsAroundHabit, moodsByDay } from './insights';
 import { yearMosaic } from './yearMosaic';
 
 test("a day's mood is the average of its entries, without deleted ones", () => {

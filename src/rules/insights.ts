@@ -1,7 +1,6 @@
-import { addDays, addMonths, startOfMonth, startOfWeek, type Day } from './days';
+import type { Day } from './days';
 import { isInSpan, type Span } from './history';
-import { isKept } from './records/entry';
-import { MOOD_NAMES, type Entry, type Mood } from './records/entry';
+import { isKept, MOOD_NAMES, type Entry, type Mood } from './records/entry';
 import type { Habit, HabitCheck } from './records/habit';
 import type { PracticeLog } from './records/practice';
 
@@ -9,7 +8,6 @@ import type { PracticeLog } from './records/practice';
 export const ENOUGH_DAYS = 7;
 
 export type DayMoods = ReadonlyMap<Day, number>;
-export type Unit = 'day' | 'week' | 'month';
 
 export const sum = (values: readonly number[]) => values.reduce((total, each) => total + each, 0);
 
@@ -30,19 +28,6 @@ export function moodsByDay(entries: readonly Entry[]): DayMoods {
     if (mood) moods.set(day, [...(moods.get(day) ?? []), mood]);
   }
   return new Map([...moods].map(([day, ofDay]) => [day, mean(ofDay)]));
-}
-
-/** The last `count` days, weeks or months, oldest first. The newest ends today. */
-export function recentSpans(today: Day, unit: Unit, count: number, firstWeekday: number): Span[] {
-  const startOf = {
-    day: (offset: number) => addDays(today, offset),
-    week: (offset: number) => addDays(startOfWeek(today, firstWeekday), offset * 7),
-    month: (offset: number) => addMonths(startOfMonth(today), offset),
-  }[unit];
-  return Array.from({ length: count }, (_, place) => {
-    const offset = place + 1 - count;
-    return { from: startOf(offset), to: offset === 0 ? today : addDays(startOf(offset + 1), -1) };
-  });
 }
 
 export const moodsIn = (moods: DayMoods, span: Span) =>

@@ -14,7 +14,7 @@ export type Memento = { kind: MementoKind; day: Day; at: string } & (
   | { of: 'goal'; record: Goal }
 );
 
-export interface MementoSources {
+interface MementoSources {
   entries: ByPeriod<Entry>;
   practice: ByPeriod<PracticeLog>;
   savedQuotes: ByPeriod<SavedQuote>;

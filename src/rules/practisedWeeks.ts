@@ -1,8 +1,7 @@
 import type { Day } from './days';
 import { weekNumbering } from './lifeWeeks';
 import { standsAlone } from './mementos';
-import { isKept } from './records/entry';
-import type { Entry } from './records/entry';
+import { isKept, type Entry } from './records/entry';
 import type { PracticeLog } from './records/practice';
 
 /** The numbers of the weeks with an entry or a practice that Mementos shows. */

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { everyDay, habit, marked } from '../../test/planRecords';
 import { inZone, ZONES } from '../../test/zones';
-import { completionByPeriod, percentDone, periodStarts } from './completion';
+import { completionByPeriod, percentDone } from './completion';
+import { recentSpans } from './history';
 import { dayOf, EVERY_WEEKDAY, yearOf } from './days';
 import { recentStates, tally, Unread } from './habitDays';
 import { checkKey } from './records/habit';
@@ -149,7 +150,7 @@ test('completion is by week or month, and is empty before the habit began', () =
   const by = (span, firstWeekday) =>
     completionByPeriod(
       { habit: habit('Walk', '2025-05-31'), today, checks },
-      periodStarts(span, today, firstWeekday),
+      recentSpans(today, span, 12, firstWeekday),
     ).slice(-4);
   expect(by('week', 1)).toEqual([null, 50, 71, 100]);
   expect(by('week', 0)).toEqual([null, 100, 57, 100]);

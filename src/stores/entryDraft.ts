@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { intoParts, isBlank, sequelOf } from '../rules/journal/writing';
-import type { Entry } from '../rules/records/entry';
+import { isKept, type Entry } from '../rules/records/entry';
 import { nowInstant } from '../rules/time';
 import type { Core } from './core';
 import type { SaveOutcome } from './storage/writer';
@@ -8,7 +8,7 @@ import type { SaveOutcome } from './storage/writer';
 const PAUSE_MS = 300;
 const STEADY_TYPING_MS = 1500;
 
-export type DraftStatus = 'untouched' | 'saving' | 'saved' | 'notSaved' | 'empty';
+type DraftStatus = 'untouched' | 'saving' | 'saved' | 'notSaved' | 'empty';
 
 /** An entry in the editor, which saves itself. Text past the limit is stored in sequels. */
 export function createEntryDraft(core: Core, opened: Entry) {
@@ -90,8 +90,8 @@ export function createEntryDraft(core: Core, opened: Entry) {
     await lastSave;
     const [first] = parts;
     if (!first) return;
-    activity.log(first.deletedAt ? 'entry_deleted' : 'entry_saved');
-    if (first.deletedAt) notices.show('Moved to Recently deleted');
+    activity.log(isKept(first) ? 'entry_saved' : 'entry_deleted');
+    if (!isKept(first)) notices.show('Moved to Recently deleted');
     await Promise.all(parts.map(({ id }) => entries.foldDraft(id)));
   }
 

@@ -7,7 +7,7 @@ import { changeOfArchive, changeOfWeekdays } from '../rules/schedule';
 import type { Core } from './core';
 import type { Subscription } from './subscription';
 
-export type DayMark = 'done' | 'rest' | 'open';
+type DayMark = 'done' | 'rest' | 'open';
 
 export function createHabits({ records, activity }: Core, subscription: Subscription) {
   const { habits, checks } = records;

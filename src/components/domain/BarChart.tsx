@@ -3,7 +3,7 @@ import { useColors } from '../../contexts/theme';
 import { formatNumber } from '../../rules/format';
 import { centreOf, ChartFrame, percent, PLOT_HEIGHT } from './ChartFrame';
 
-export interface Bar {
+interface Bar {
   value: number;
   /** Under the bar. With more than seven bars, label only every second or third. */
   label?: string;

@@ -1,3 +1,4 @@
+import { newEntry } from '../records/entry';
 import { tagsIn, typedTagsSchema, withTags } from './tags';
 
 test('typed tags are split at commas and tidied, and an overlong one is refused', () => {
@@ -19,5 +20,5 @@ test('a tag is added once, as the journal already spells it', () => {
 
 test('tags are offered by use, without those of deleted entries', () => {
   const entries = [{ tags: ['a', 'b'] }, { tags: ['b'] }, { tags: ['c'], deletedAt: 'once' }];
-  expect(tagsIn(entries)).toEqual(['b', 'a']);
+  expect(tagsIn(entries.map((fields) => newEntry(fields)))).toEqual(['b', 'a']);
 });

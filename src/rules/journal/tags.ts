@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 import { isWithin } from '../../../contract/length';
-import type { Entry } from '../records/entry';
+import { isKept, type Entry } from '../records/entry';
 
 const TAG_LIMIT = 40;
 
@@ -18,6 +18,8 @@ export const typedTagsSchema = z
     `Use ${TAG_LIMIT} characters or fewer for a tag.`,
   );
 
+export const tagLine = (tags: readonly string[]) => tags.map((tag) => `#${tag}`).join('  ');
+
 /** Adds tags once each, in the spelling that the journal already has for them. */
 export function withTags(tags: string[], added: string[], known: string[]): string[] {
   const spellings = [...tags, ...known, ...added];
@@ -29,8 +31,8 @@ export function withTags(tags: string[], added: string[], known: string[]): stri
 /** Most used first. */
 export function tagsIn(entries: readonly Entry[]): string[] {
   const uses = new Map<string, number>();
-  for (const { tags, deletedAt } of entries) {
-    if (!deletedAt) for (const tag of tags) uses.set(tag, (uses.get(tag) ?? 0) + 1);
+  for (const { tags } of entries.filter(isKept)) {
+    for (const tag of tags) uses.set(tag, (uses.get(tag) ?? 0) + 1);
   }
   return [...uses].sort(([, a], [, b]) => b - a).map(([tag]) => tag);
 }

@@ -3,31 +3,20 @@ import { Button } from '../../components/ui/Button';
 import { DiscardDialog } from '../../components/ui/ConfirmDialog';
 import { Screen } from '../../components/ui/Screen';
 import { useStores } from '../../contexts/stores';
-import { useForm } from '../../hooks/useForm';
-import { useGoBack } from '../../hooks/useGoBack';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useClosingForm } from '../../hooks/useClosingForm';
 import { useProfile } from '../../hooks/useProfile';
 import { useToday } from '../../hooks/useToday';
-import type { Life } from '../../rules/clock';
 import { lifeFormSchema } from '../../rules/lifeForm';
 import { ONLY } from '../../stores/storage/database';
 
 export default function EditClockScreen() {
   const { records } = useStores();
   const { birthDate, lifespanYears } = useProfile();
-  const goBack = useGoBack();
-  const form = useForm(
+  const form = useClosingForm(
     lifeFormSchema(useToday()),
     { birthDate: String(birthDate), lifespanYears: String(lifespanYears) },
-    save,
+    (life) => records.profile.update(ONLY, life),
   );
-  const guard = useLeaveGuard(form.changed);
-
-  async function save(life: Life) {
-    await records.profile.update(ONLY, life);
-    guard.release();
-    goBack();
-  }
 
   return (
     <Screen
@@ -38,7 +27,7 @@ export default function EditClockScreen() {
     >
       <BirthDateField {...form.field('birthDate')} onSubmit={form.submit} />
       <LifespanField {...form.field('lifespanYears')} onSubmit={form.submit} />
-      <DiscardDialog {...guard.dialog} />
+      <DiscardDialog {...form.dialog} />
     </Screen>
   );
 }

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { GoneScreen } from '../../components/domain/DeadEnds';
 import { DateField } from '../../components/ui/DateField';
+import { FormScreen } from '../../components/ui/FormScreen';
 import { TextField } from '../../components/ui/TextField';
 import { useStores } from '../../contexts/stores';
+import { useClosingForm } from '../../hooks/useClosingForm';
 import { useParams } from '../../hooks/useParams';
 import { useSelect } from '../../hooks/useSelect';
 import { goalFormSchema } from '../../rules/planForms';
 import type { Goal } from '../../rules/records/goal';
-import { FormScreen } from '../../components/ui/FormScreen';
-import { useClosingForm } from '../../hooks/useClosingForm';
 
 function GoalForm({ goal }: { goal?: Goal }) {
   const { goals, services } = useStores();

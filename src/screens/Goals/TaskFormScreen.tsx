@@ -2,17 +2,17 @@ import { useState } from 'react';
 import { GoneScreen } from '../../components/domain/DeadEnds';
 import { Button } from '../../components/ui/Button';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
+import { FormScreen } from '../../components/ui/FormScreen';
 import { TextField } from '../../components/ui/TextField';
+import { WaitingScreen } from '../../components/ui/WaitingScreen';
 import { useStores } from '../../contexts/stores';
+import { useClosingForm } from '../../hooks/useClosingForm';
 import { useParams } from '../../hooks/useParams';
 import { useSelect } from '../../hooks/useSelect';
 import { useAllTasksLoaded } from '../../hooks/useTasks';
 import { taskFormSchema } from '../../rules/planForms';
 import { nearestTargetFirst } from '../../rules/planOrder';
 import type { Task } from '../../rules/records/goal';
-import { FormScreen } from '../../components/ui/FormScreen';
-import { useClosingForm } from '../../hooks/useClosingForm';
-import { WaitingScreen } from '../../components/ui/WaitingScreen';
 import { DueDateField, GoalField } from './TaskFields';
 
 function TaskForm({ task, goalId }: { task?: Task; goalId?: string | null }) {

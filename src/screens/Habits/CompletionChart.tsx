@@ -7,22 +7,25 @@ import { Segmented } from '../../components/ui/Segmented';
 import { useFirstWeekday } from '../../hooks/useFirstWeekday';
 import { useHabitFigure } from '../../hooks/useHabits';
 import { useToday } from '../../hooks/useToday';
-import { completionByPeriod, periodStarts, type Span } from '../../rules/completion';
+import { completionByPeriod } from '../../rules/completion';
 import { formatDay } from '../../rules/format';
+import { recentSpans, type Unit } from '../../rules/history';
 import type { Habit } from '../../rules/records/habit';
 import { space } from '../../theme/tokens';
 
-const SPANS = [
+const PERIODS = 12;
+
+const UNITS = [
   { value: 'week', label: 'Weeks' },
   { value: 'month', label: 'Months' },
 ] as const;
 
 export function CompletionChart({ habit }: { habit: Habit }) {
-  const [span, setSpan] = useState<Span>('week');
-  const starts = periodStarts(span, useToday(), useFirstWeekday());
-  const percents = useHabitFigure(habit, (history) => completionByPeriod(history, starts));
-  const periods = (percents ? starts : []).map((start, at) => ({
-    name: formatDay(start, span === 'week' ? 'short' : 'monthShort'),
+  const [unit, setUnit] = useState<Unit>('week');
+  const spans = recentSpans(useToday(), unit, PERIODS, useFirstWeekday());
+  const percents = useHabitFigure(habit, (history) => completionByPeriod(history, spans));
+  const periods = (percents ? spans : []).map(({ from }, at) => ({
+    name: formatDay(from, unit === 'week' ? 'short' : 'monthShort'),
     percent: percents?.[at] ?? null,
   }));
   const spoken = periods.flatMap(({ name, percent }) =>
@@ -33,7 +36,7 @@ export function CompletionChart({ habit }: { habit: Habit }) {
     <Section title="Completion">
       <Card style={styles.card}>
         <BarChart
-          description={[`Share of due days done, by ${span}`, ...spoken].join('. ')}
+          description={[`Share of due days done, by ${unit}`, ...spoken].join('. ')}
           bars={periods.map(({ name, percent }, at) => ({
             value: percent ?? 0,
             label: at % 3 === 2 ? name : undefined,
@@ -42,7 +45,7 @@ export function CompletionChart({ habit }: { habit: Habit }) {
           max={100}
           formatValue={(value) => `${value}%`}
         />
-        <Segmented label="Completion by" options={SPANS} value={span} onChange={setSpan} />
+        <Segmented label="Completion by" options={UNITS} value={unit} onChange={setUnit} />
       </Card>
     </Section>
   );

@@ -2,16 +2,16 @@ import { useState } from 'react';
 import { GoneScreen, LockedScreen } from '../../components/domain/DeadEnds';
 import { habitIcon } from '../../components/domain/habitIcon';
 import { ReminderField } from '../../components/domain/ReminderField';
+import { FormScreen } from '../../components/ui/FormScreen';
 import { TextField } from '../../components/ui/TextField';
 import { useStores } from '../../contexts/stores';
+import { useClosingForm } from '../../hooks/useClosingForm';
 import { useHabits } from '../../hooks/useHabits';
 import { useParams } from '../../hooks/useParams';
 import { usePlan } from '../../hooks/usePlan';
 import { FREE_HABITS } from '../../rules/limits';
 import { habitFormSchema } from '../../rules/planForms';
 import { newHabit, type Habit } from '../../rules/records/habit';
-import { FormScreen } from '../../components/ui/FormScreen';
-import { useClosingForm } from '../../hooks/useClosingForm';
 import { IconField } from './IconField';
 import { WeekdaysField } from './WeekdaysField';
 

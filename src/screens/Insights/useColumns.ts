@@ -1,7 +1,7 @@
 import { useFirstWeekday } from '../../hooks/useFirstWeekday';
 import { useToday } from '../../hooks/useToday';
 import { formatDay } from '../../rules/format';
-import { recentSpans, type Unit } from '../../rules/insights';
+import { recentSpans, type Unit } from '../../rules/history';
 
 const LABELS = 4;
 

@@ -4,10 +4,11 @@ import { Row } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
 import { themedStyles } from '../../contexts/theme';
 import { excerpt, splitAtMatch } from '../../rules/journal/excerpt';
+import { tagLine } from '../../rules/journal/tags';
 import type { Entry } from '../../rules/records/entry';
 import { space } from '../../theme/tokens';
 import { fonts, typeStyle } from '../../theme/typography';
-import { tagLine, TYPE_NAMES } from './wording';
+import { TYPE_NAMES } from './wording';
 
 interface Props {
   entry: Entry;

@@ -2,8 +2,9 @@ import { Chip } from '../../components/ui/Chip';
 import { Row } from '../../components/ui/Layout';
 import { formatDay } from '../../rules/format';
 import type { Filters } from '../../rules/journal/search';
+import { tagLine } from '../../rules/journal/tags';
 import { MOOD_NAMES } from '../../rules/records/entry';
-import { tagLine, TYPE_NAMES } from './wording';
+import { TYPE_NAMES } from './wording';
 
 interface Props {
   filters: Filters;

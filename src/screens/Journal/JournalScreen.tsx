@@ -1,13 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { MonthHeading } from '../../components/domain/MonthHeading';
 import { Loading } from '../../components/ui/EmptyState';
 import { Page, pageContent } from '../../components/ui/Page';
-import { Text } from '../../components/ui/Text';
 import { startOfMonth, type Day } from '../../rules/days';
-import { formatDay } from '../../rules/format';
 import type { Entry } from '../../rules/records/entry';
-import { space } from '../../theme/tokens';
 import { EntryCard } from './EntryCard';
 import { JournalHeader } from './JournalHeader';
 import { NewChooser } from './NewChooser';
@@ -41,9 +39,7 @@ export default function JournalScreen() {
         keyExtractor={(item) => (typeof item === 'string' ? item : `entry/${item.id}`)}
         renderItem={({ item }) =>
           typeof item === 'string' ? (
-            <Text variant="caption" color="muted" level={2} style={styles.month}>
-              {formatDay(item, 'monthAndYear')}
-            </Text>
+            <MonthHeading day={item} />
           ) : (
             <EntryCard entry={item} words={words} />
           )
@@ -68,5 +64,4 @@ export default function JournalScreen() {
 
 const styles = StyleSheet.create({
   content: { ...pageContent, flexGrow: 1 },
-  month: { marginLeft: space.xs, paddingTop: space.card, paddingBottom: space.md },
 });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Paged } from '../../components/domain/Paged';
 import { Button } from '../../components/ui/Button';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { EmptyState, Loading } from '../../components/ui/EmptyState';
@@ -11,13 +12,10 @@ import { DAYS_OF_USE_KEPT } from '../../stores/journal';
 import { DeletedCard } from './DeletedCard';
 import { countEntries } from './wording';
 
-const PAGE = 20;
-
 export function RecentlyDeletedScreen() {
   const { records, notices } = useStores();
   const months = useSelect(records.entries);
   const deleted = months.complete ? deletedEntries(months) : [];
-  const [limit, setLimit] = useState(PAGE);
   const [toErase, setToErase] = useState<string[]>([]);
 
   const erase = useAction(async () => {
@@ -50,12 +48,13 @@ export function RecentlyDeletedScreen() {
           message="If you delete an entry and change your mind, this is where to find it."
         />
       )}
-      {deleted.slice(0, limit).map((entry) => (
-        <DeletedCard key={entry.id} entry={entry} onErase={() => setToErase([entry.id])} />
-      ))}
-      {deleted.length > limit && (
-        <Button label="Show more" kind="text" onPress={() => setLimit(limit + PAGE)} />
-      )}
+      <Paged items={deleted} first={20}>
+        {(shown) =>
+          shown.map((entry) => (
+            <DeletedCard key={entry.id} entry={entry} onErase={() => setToErase([entry.id])} />
+          ))
+        }
+      </Paged>
       <ConfirmDialog
         visible={toErase.length > 0}
         title={`Erase ${toErase.length > 1 ? countEntries(toErase.length) : 'this entry'}?`}

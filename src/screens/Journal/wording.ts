@@ -7,6 +7,4 @@ export const TYPE_NAMES: Record<Entry['type'], string> = {
   exercise: 'Exercise',
 };
 
-export const tagLine = (tags: readonly string[]) => tags.map((tag) => `#${tag}`).join('  ');
-
 export const countEntries = (count: number) => formatCount(count, 'entry', 'entries');

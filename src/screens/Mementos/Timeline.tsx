@@ -1,13 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { MonthHeading } from '../../components/domain/MonthHeading';
 import { Loading } from '../../components/ui/EmptyState';
 import { pageContent } from '../../components/ui/Page';
-import { Text } from '../../components/ui/Text';
 import { monthOf } from '../../rules/days';
-import { formatDay } from '../../rules/format';
 import type { Memento } from '../../rules/mementos';
-import { space } from '../../theme/tokens';
 import { MementoRow } from './MementoRow';
 
 interface Props {
@@ -30,11 +28,7 @@ export function Timeline({ mementos, more, header, empty, onEndReached }: Props)
     const newer = mementos[index - 1];
     return (
       <>
-        {(!newer || monthOf(newer.day) !== monthOf(item.day)) && (
-          <Text variant="caption" color="muted" level={2} style={styles.month}>
-            {formatDay(item.day, 'monthAndYear')}
-          </Text>
-        )}
+        {(!newer || monthOf(newer.day) !== monthOf(item.day)) && <MonthHeading day={item.day} />}
         <MementoRow {...item} />
       </>
     );
@@ -60,5 +54,4 @@ export function Timeline({ mementos, more, header, empty, onEndReached }: Props)
 
 const styles = StyleSheet.create({
   content: { ...pageContent, flexGrow: 1 },
-  month: { marginTop: space.card, marginBottom: space.md, marginLeft: space.xs },
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Mark } from '../../components/domain/Mark';
+import { ThemePicker } from '../../components/domain/ThemePicker';
 import { Banner } from '../../components/ui/Banner';
 import { Column } from '../../components/ui/Layout';
 import { ListRow, RowGroup } from '../../components/ui/ListRow';
@@ -15,7 +16,6 @@ import { AccountRows } from './AccountRows';
 import { AppLockRow } from './AppLockRow';
 import { ContentRow } from './ContentRow';
 import { ReminderSettings } from './ReminderSettings';
-import { ThemePicker } from '../../components/domain/ThemePicker';
 
 export default function SettingsScreen() {
   const { navigate } = useNavigation();

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { MoodPicker } from '../../../components/domain/Mood';
 import { Card } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
+import { tagLine } from '../../../rules/journal/tags';
 import { space } from '../../../theme/tokens';
-import { tagLine } from '../wording';
 import { TagsSheet } from './TagsSheet';
 import { useEntryField, type DraftProps } from './useEntryField';
 

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { EmptyState, Loading } from '../../../components/ui/EmptyState';
 import { Screen } from '../../../components/ui/Screen';
 import { useStores } from '../../../contexts/stores';
-import { newEntry, type Entry } from '../../../rules/records/entry';
+import { isKept, newEntry, type Entry } from '../../../rules/records/entry';
 import { Editor } from './Editor';
 
 interface Props {
@@ -35,7 +35,7 @@ export function EntryOpener({ link, beginning, deadEnd }: Props) {
     let wanted = true;
     records.entries.find(id).then(
       (entry) =>
-        wanted && setOpening(entry && !entry.deletedAt ? { entry, toWrite: false } : 'absent'),
+        wanted && setOpening(entry && isKept(entry) ? { entry, toWrite: false } : 'absent'),
       (error: unknown) => {
         activity.logCrash(error);
         if (wanted) setOpening('unreadable');
