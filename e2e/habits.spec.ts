@@ -230,3 +230,8 @@ test('deleting asks first and takes the checks, and its links then say so', asyn
     await expect(app.text("This habit isn't here")).toBeVisible();
   }
 });
+
+test('a link to an unknown section of the plan opens Habits', async ({ app, page }) => {
+  await app.open('/habits?section=none');
+  await expect(page.getByRole('radio', { name: 'Habits' })).toBeChecked();
+});

@@ -74,3 +74,11 @@ for (const [locale, weeks] of [
     });
   });
 }
+
+test.describe('de-DE', () => {
+  test.use({ locale: 'de-DE' });
+  test("an average mood has the locale's decimal mark", async ({ app }) => {
+    await app.open('/insights', { records });
+    await expect(app.text('Steady, 3,4 of 5')).toBeVisible();
+  });
+});

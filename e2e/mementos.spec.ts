@@ -133,3 +133,13 @@ test('scrolling reaches the oldest memento, years back', async ({ app, page }) =
     expect(await app.text('Written on 2019-01-01').count()).toBe(1);
   }).toPass({ intervals: [100] });
 });
+
+test("a long unbroken name leaves a session's length inside its card", async ({ app, page }) => {
+  await app.open('/mementos', {
+    records: { practice: [practiceOn('2025-06-15', { title: 'W'.repeat(40) })] },
+  });
+  const rightEdge = (element) => element.getBoundingClientRect().right;
+  expect(await app.text('64 s').evaluate(rightEdge)).toBeLessThan(
+    await page.getByTestId('memento').evaluate(rightEdge),
+  );
+});

@@ -47,6 +47,7 @@ test('bad input gets its message, and nothing typed is lost, even on stepping ba
   await expectRefusal(birth, '2030-01-01', 'Enter a date in the past.');
   await onboardToStep({ app, page }, 2, '1990/6/15');
   await expectRefusal(lifespan, '121', 'Enter a whole number from 40 to 120.');
+  await expect(lifespan).toBeFocused();
   await app.button('Back').click();
   await expect(birth).toHaveValue('1990/6/15');
   await app.button('Continue').click();
@@ -83,6 +84,8 @@ test('onboarding asks for notifications, and goes on when they are denied', asyn
   expect(
     await page.evaluate(() => globalThis.hodieFakes.reminders.state.getState().permission),
   ).toBe('denied');
+  await app.button('Settings').click();
+  await expect(app.text('Notifications are off for Hodie')).toBeVisible();
 });
 
 test('the first step leads to restoring an export, and back', async ({ app, page }) => {

@@ -25,3 +25,9 @@ test('the production build has no store, and says so', async ({ app }) => {
   await expect(app.text("Purchases aren't available in this build.")).toBeVisible();
   await expect(app.button('Buy')).toBeDisabled();
 });
+
+test('the privacy statement can be read before buying', async ({ app, page }) => {
+  await app.open('/paywall');
+  await app.button('Privacy').click();
+  await expect(page).toHaveURL(/\/settings\/privacy$/);
+});

@@ -34,3 +34,12 @@ test('the quote changes at local midnight while the app is open', async ({ app, 
   await page.clock.fastForward('02:00');
   await expect(page.getByTestId('daily-quote')).toHaveText(quotes[167].text);
 });
+
+test('leave at 23:58 and return at 00:02: a new quote', async ({ app, page }) => {
+  await app.open('/today', { now: '2025-06-15T23:58:00Z' });
+  await expect(page.getByTestId('daily-quote')).toHaveText(text);
+  await app.setInFront(false);
+  await page.clock.setSystemTime('2025-06-16T00:02:00Z');
+  await app.setInFront(true);
+  await expect(page.getByTestId('daily-quote')).toHaveText(quotes[167].text);
+});

@@ -15,7 +15,12 @@ export const mean = (values: readonly number[]) => sum(values) / values.length;
 
 export const nearestMood = (average: number) => Math.round(average) as Mood;
 
-export const formatMoodScore = (average: number) => average.toFixed(1);
+const tenths = new Intl.NumberFormat(undefined, {
+  minimumFractionDigits: 1,
+  maximumFractionDigits: 1,
+});
+
+export const formatMoodScore = (average: number) => tenths.format(average);
 
 /** "Steady, 3.4 of 5" */
 export const describeMood = (average: number) =>

@@ -37,3 +37,10 @@ test('both ends of each range are allowed', () => {
     lifespanYears: 40,
   });
 });
+
+test.each(['٨٥', '۸۵'])(
+  'the lifespan "%s", in Arabic or Persian digits, is 85',
+  (lifespanYears) => {
+    expect(check({ lifespanYears }).data.lifespanYears).toBe(85);
+  },
+);

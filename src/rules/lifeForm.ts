@@ -14,9 +14,15 @@ const birthDateSchema = (today: Day) =>
       `Enter a date within the last ${LIFESPAN.max} years.`,
     );
 
+// An Arabic or Persian number pad types its own digits, whose codes end in their values.
+const withPlainDigits = (typed: string) =>
+  typed
+    .normalize('NFKC')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16));
+
 const lifespanSchema = z
   .string()
-  .transform((typed) => Number(/^\d+$/.exec(typed.normalize('NFKC').trim())))
+  .transform((typed) => Number(/^\d+$/.exec(withPlainDigits(typed).trim())))
   .refine(
     (years) => profileSchema.shape.lifespanYears.safeParse(years).success,
     `Enter a whole number from ${LIFESPAN.min} to ${LIFESPAN.max}.`,

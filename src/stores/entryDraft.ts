@@ -1,9 +1,11 @@
 import { createStore } from 'zustand/vanilla';
+import type { Day } from '../rules/days';
 import { intoParts, isBlank, sequelOf } from '../rules/journal/writing';
 import { isKept, type Entry } from '../rules/records/entry';
 import { nowInstant } from '../rules/time';
 import type { Core } from './core';
 import type { SaveOutcome } from './storage/writer';
+import { stopAll } from './watching';
 
 const PAUSE_MS = 300;
 const STEADY_TYPING_MS = 1500;
@@ -12,7 +14,7 @@ type DraftStatus = 'untouched' | 'saving' | 'saved' | 'notSaved' | 'empty';
 
 /** An entry in the editor, which saves itself. Text past the limit is stored in sequels. */
 export function createEntryDraft(core: Core, opened: Entry) {
-  const { services, database, activity, notices } = core;
+  const { services, database, calendar, activity, notices } = core;
   const { entries } = core.records;
   const store = createStore(() => ({ entry: opened, status: 'untouched' as DraftStatus }));
   const inJournal = () => entries.getState().get(opened.id);
@@ -85,6 +87,13 @@ export function createEntryDraft(core: Core, opened: Entry) {
     deadline ??= setTimeout(flush, STEADY_TYPING_MS);
   }
 
+  // A blank page that was left open overnight belongs to the day on which it is written.
+  function followDay(today: Day, before: Day) {
+    const { entry, status } = store.getState();
+    if (today !== before && entry.day === before && status === 'untouched' && !inJournal())
+      store.setState({ entry: { ...entry, day: today, createdAt: nowInstant() } });
+  }
+
   async function close() {
     flush();
     await lastSave;
@@ -116,7 +125,10 @@ export function createEntryDraft(core: Core, opened: Entry) {
 
     /** Saves whenever the app is left. The function that it returns saves and closes the entry. */
     watch() {
-      const stop = services.lifecycle.onLeave(flush);
+      const stop = stopAll(
+        services.lifecycle.onLeave(flush),
+        calendar.subscribe((now, was) => followDay(now.today, was.today)),
+      );
       return () => {
         stop();
         close().catch(activity.report);

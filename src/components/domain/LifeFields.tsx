@@ -30,6 +30,7 @@ export const LifespanField = ({ onSubmit, ...props }: Props) => (
     hint={`In years, from ${LIFESPAN.min} to ${LIFESPAN.max}.`}
     inputMode="numeric"
     selectTextOnFocus
+    blurOnSubmit={false}
     onSubmitEditing={onSubmit}
   />
 );

@@ -33,7 +33,12 @@ export interface Search {
   within?: string;
 }
 
-export const searchWords = (query: string) => foldForSearch(query).split(/\s+/).filter(Boolean);
+/** Words within quotation marks stay together as a phrase. */
+export const searchWords = (query: string) =>
+  foldForSearch(query)
+    .split('"')
+    .flatMap((part, at) => (at % 2 === 1 ? part.trim() : part.split(/\s+/)))
+    .filter(Boolean);
 
 const passes = (entry: Entry, { tags, moods, types, from, to }: Filters) =>
   (tags.length === 0 || entry.tags.some((tag) => tags.includes(tag))) &&

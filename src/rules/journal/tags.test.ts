@@ -22,3 +22,11 @@ test('tags are offered by use, without those of deleted entries', () => {
   const entries = [{ tags: ['a', 'b'] }, { tags: ['b'] }, { tags: ['c'], deletedAt: 'once' }];
   expect(tagsIn(entries.map((fields) => newEntry(fields)))).toEqual(['b', 'a']);
 });
+
+test.each([
+  ['#work #long walks #C#', ['work', 'long walks', 'C#']],
+  ['عمل، بيت', ['عمل', 'بيت']],
+  ['cafe\u0301', ['caf\u00e9']],
+])('typing "%s" gives the tags %j', (typed, tags) => {
+  expect(typedTagsSchema.parse(typed)).toEqual(tags);
+});

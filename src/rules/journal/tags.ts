@@ -4,12 +4,13 @@ import { isKept, type Entry } from '../records/entry';
 
 const TAG_LIMIT = 40;
 
-/** Tags as people type them: "work", "#work" or "work, family". */
+/** Tags as people type them: "work", "work, family" or "#work #family". */
 export const typedTagsSchema = z
   .string()
   .transform((typed) =>
     typed
-      .split(/[,，、]/)
+      .normalize()
+      .split(/[,，、\u060c]|\s#/)
       .map((tag) => tag.replace(/\s+/g, ' ').replace(/^[# ]+| $/g, ''))
       .filter(Boolean),
   )

@@ -41,7 +41,7 @@ function DoneTasks() {
 
 export default function DoneTasksScreen() {
   return (
-    <Screen title="Done tasks" subtitle="Untick one to bring it back">
+    <Screen title="Done tasks" subtitle="Untick one to bring it back.">
       {useAllTasksLoaded() ? <DoneTasks /> : <Loading />}
     </Screen>
   );

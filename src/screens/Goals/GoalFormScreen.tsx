@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { GoneScreen } from '../../components/domain/DeadEnds';
+import { TitleField } from '../../components/domain/TitleField';
 import { DateField } from '../../components/ui/DateField';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { TextField } from '../../components/ui/TextField';
@@ -21,13 +22,7 @@ function GoalForm({ goal }: { goal?: Goal }) {
 
   return (
     <FormScreen title={goal ? 'Edit goal' : 'New goal'} form={form}>
-      <TextField
-        label="Title"
-        placeholder="Learn to swim"
-        autoFocus={!goal}
-        returnKeyType="done"
-        {...form.field('title')}
-      />
+      <TitleField placeholder="Learn to swim" onSubmit={form.submit} {...form.field('title')} />
       <TextField
         label="Why it matters"
         hint="Optional. You will see it each time you open the goal."

@@ -17,7 +17,7 @@ export default function PastGoalsScreen() {
   const ended = lastEndedFirst(goals.filter((goal) => goal.status !== 'active'));
 
   return (
-    <Screen title="Past goals" subtitle="What you reached, and what you let go">
+    <Screen title="Past goals" subtitle="What you reached, and what you let go.">
       {ended.length === 0 && (
         <EmptyState
           icon="flag-outline"

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { GoneScreen } from '../../components/domain/DeadEnds';
+import { TitleField } from '../../components/domain/TitleField';
 import { Button } from '../../components/ui/Button';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { FormScreen } from '../../components/ui/FormScreen';
-import { TextField } from '../../components/ui/TextField';
 import { WaitingScreen } from '../../components/ui/WaitingScreen';
 import { useStores } from '../../contexts/stores';
 import { useClosingForm } from '../../hooks/useClosingForm';
@@ -54,11 +54,9 @@ function TaskForm({ task, goalId }: { task?: Task; goalId?: string | null }) {
         )
       }
     >
-      <TextField
-        label="Title"
+      <TitleField
         placeholder="The next small step"
-        autoFocus={!task}
-        returnKeyType="done"
+        onSubmit={form.submit}
         {...form.field('title')}
       />
       <DueDateField onSubmit={form.submit} {...form.field('dueDate')} />

@@ -31,7 +31,7 @@ export function HabitCalendar({ habit }: { habit: Habit }) {
   const { habits, activity } = useStores();
   const { accent } = useColors();
   const today = useToday();
-  const [month, setMonth] = useState(() => startOfMonth(today));
+  const [month = startOfMonth(today), setMonth] = useState<Day>();
   const [mark, setMark] = useState<'done' | 'rest'>('done');
   const states = useHabitFigure(habit, (history) =>
     statesBetween(history, month, addDays(addMonths(month, 1), -1)),

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { GoneScreen, LockedScreen } from '../../components/domain/DeadEnds';
 import { habitIcon } from '../../components/domain/habitIcon';
 import { ReminderField } from '../../components/domain/ReminderField';
+import { TitleField } from '../../components/domain/TitleField';
 import { FormScreen } from '../../components/ui/FormScreen';
-import { TextField } from '../../components/ui/TextField';
 import { useStores } from '../../contexts/stores';
 import { useClosingForm } from '../../hooks/useClosingForm';
 import { useHabits } from '../../hooks/useHabits';
@@ -27,11 +27,10 @@ function HabitForm({ stored }: { stored?: Habit }) {
 
   return (
     <FormScreen title={stored ? 'Edit habit' : 'New habit'} form={form}>
-      <TextField
+      <TitleField
         label="Name"
         placeholder="Walk before breakfast"
-        autoFocus={!stored}
-        returnKeyType="done"
+        onSubmit={form.submit}
         {...form.field('name')}
       />
       <WeekdaysField

@@ -16,7 +16,7 @@ import { useDayMoods } from './useDayMoods';
 export function YearOfMoods() {
   const thisYear = Number(yearOf(useToday()));
   const firstMonth = useSelect(useStores().records.entries, (view) => view.periods.at(-1));
-  const [year, setYear] = useState(thisYear);
+  const [year = thisYear, setYear] = useState<number>();
   const span = spanOfYear(year);
   const moods = useDayMoods(span);
 

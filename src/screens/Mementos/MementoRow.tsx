@@ -48,7 +48,7 @@ export const MementoRow = memo(function MementoRow(memento: Memento) {
               {title}
             </Text>
             {!!note && (
-              <Text variant="label" color="accent">
+              <Text variant="label" color="accent" style={styles.whole}>
                 {note}
               </Text>
             )}
@@ -91,5 +91,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.field + 4,
   },
   facts: { rowGap: 0 },
-  shrinks: { flexShrink: 1 },
+  shrinks: { flexShrink: 1, minWidth: 0 },
+  whole: { flexShrink: 0 },
 }));

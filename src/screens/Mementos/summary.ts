@@ -1,4 +1,5 @@
 import { formatDuration } from '../../rules/format';
+import { tagLine } from '../../rules/journal/tags';
 import type { Memento } from '../../rules/mementos';
 import type { Mood } from '../../rules/records/entry';
 import { preview } from '../../rules/text';
@@ -25,7 +26,7 @@ export function summarise({ of, record }: Memento): Summary {
     case 'entry':
       return {
         title: short(record.title || record.promptText),
-        text: short(record.body),
+        text: short(record.body) || short(tagLine(record.tags)),
         mood: record.mood,
       };
     case 'quote':

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
@@ -24,7 +25,11 @@ const PAID_ITEMS = [
   { icon: 'chatbubble-outline', text: 'Chat without a daily limit' },
 ] as const;
 
+const TERMS =
+  "A plan renews until you cancel it in your store's settings. What you write stays yours, with or without one.";
+
 export default function PaywallScreen() {
+  const { navigate } = useNavigation();
   const goBack = useGoBack();
   const { paid } = usePlan();
   const offer = usePlans();
@@ -102,9 +107,9 @@ export default function PaywallScreen() {
         </Column>
       )}
       <Text variant="small" color="muted" centered>
-        A plan renews until you cancel it in your store’s settings. What you write stays yours, with
-        or without one.
+        {TERMS}
       </Text>
+      <Button label="Privacy" kind="text" size="small" onPress={() => navigate('Privacy')} />
     </Screen>
   );
 }

@@ -21,7 +21,7 @@ export default function PlanScreen() {
     <TabScreen
       title="Plan"
       subtitle={
-        onGoals ? 'Where you are going, and the next step' : 'What you do often, you become'
+        onGoals ? 'Where you are going, and the next step.' : 'What you do often, you become.'
       }
       actions={
         <Button
@@ -36,7 +36,7 @@ export default function PlanScreen() {
       <Segmented
         label="Section"
         options={SECTIONS}
-        value={section}
+        value={onGoals ? 'goals' : 'habits'}
         onChange={(chosen) => navigation.dispatch(CommonActions.setParams({ section: chosen }))}
       />
       {onGoals ? <GoalsAndTasks /> : <HabitList />}

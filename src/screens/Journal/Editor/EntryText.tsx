@@ -1,5 +1,7 @@
 import { useRef, useState, type Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { wrappingLine } from '../../../components/domain/TitleField';
+import { growingInput } from '../../../components/ui/growingInput';
 import { Text } from '../../../components/ui/Text';
 import { Input } from '../../../components/ui/TextField';
 import { themedStyles } from '../../../contexts/theme';
@@ -40,13 +42,15 @@ export function EntryText({ draft, autoFocus, compact }: Props & { compact: bool
         label="Title"
         placeholder="Title"
         variant="serifHeading"
-        value={title.value ?? ''}
-        onChange={(text) => title.onChange(text || null)}
+        {...wrappingLine({
+          value: title.value ?? '',
+          onChange: (text) => title.onChange(text || null),
+        })}
         autoComplete="off"
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => body.current?.focus()}
-        style={styles.title}
+        style={[styles.title, growingInput]}
       />
       {!!prompt && (
         <View style={styles.prompt}>
@@ -69,7 +73,12 @@ export function EntryText({ draft, autoFocus, compact }: Props & { compact: bool
 }
 
 const useStyles = themedStyles((colors) => ({
-  title: { minHeight: TOUCH, padding: 0 },
+  title: {
+    minHeight: TOUCH,
+    maxHeight: 3 * TOUCH,
+    paddingHorizontal: 0,
+    paddingVertical: space.sm,
+  },
   prompt: {
     marginVertical: space.sm,
     paddingLeft: space.md,

@@ -43,6 +43,7 @@ export function TagsSheet({ value, onChange, onClose }: Props) {
         autoCapitalize="none"
         autoComplete="off"
         enterKeyHint="done"
+        blurOnSubmit={!typed}
         onSubmitEditing={addTyped}
       />
       <ChipChoices options={offered} value={value} onChange={onChange} />
