@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import { ACTIVITY_LOG_LIMIT, activityEntrySchema } from './activity';
 import { isWithin } from './length';
 
-export const EMAIL_LENGTH_LIMIT = 254;
+const EMAIL_LENGTH_LIMIT = 254;
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 export const CHAT_HISTORY_LIMIT = 20;
@@ -12,7 +12,7 @@ export const FREE_CHATS_PER_DAY = 10;
 export const FEEDBACK_TEXT_LIMIT = 2000;
 export const FEEDBACK_PER_DAY = 20;
 
-export const ERROR_CODES = [
+const ERROR_CODES = [
   'invalid_request',
   'unknown_time_zone',
   'unauthorized',

@@ -17,7 +17,7 @@ export async function unzipped({ bytes }) {
   );
 }
 
-export const DAYLIO_HEADER = 'full_date,date,weekday,time,mood,activities,note_title,note';
+const DAYLIO_HEADER = 'full_date,date,weekday,time,mood,activities,note_title,note';
 
 export const daylioOf = (...rows) => fileOf('daylio.csv', [DAYLIO_HEADER, ...rows].join('\n'));
 

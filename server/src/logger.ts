@@ -1,6 +1,6 @@
 import { pino, type DestinationStream, type Level, type Logger } from 'pino';
 
-export interface ErrorOutline {
+interface ErrorOutline {
   type: string;
   code?: string;
   status?: number;

@@ -1,6 +1,6 @@
 import type { BreathPattern } from '../../contract/content/pattern';
 
-export const PHASES = ['inhale', 'hold1', 'exhale', 'hold2'] as const;
+const PHASES = ['inhale', 'hold1', 'exhale', 'hold2'] as const;
 
 export type Phase = (typeof PHASES)[number];
 export type Rhythm = Pick<BreathPattern, Phase | 'cycles'>;

@@ -8,7 +8,7 @@ type TakeChatRow =
   | { outcome: 'spent'; seconds_left: number }
   | { outcome: 'unlimited' | 'unauthorized' };
 
-export interface TakenChat {
+interface TakenChat {
   remaining: number | null;
   giveBack(): Promise<void>;
 }

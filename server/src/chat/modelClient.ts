@@ -5,7 +5,7 @@ import { urlToHttpOptions } from 'node:url';
 
 import type { Settings } from '../settings';
 
-export type Complete = (request: object, signal: AbortSignal) => Promise<unknown>;
+type Complete = (request: object, signal: AbortSignal) => Promise<unknown>;
 
 /**
  * Posts to the chat-completions endpoint, once. This is node:http because the openai client and

@@ -1,4 +1,4 @@
-export interface MarkdownNode {
+interface MarkdownNode {
   type: string;
   content: string;
   attributes: { start?: unknown };

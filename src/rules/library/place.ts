@@ -1,7 +1,7 @@
 import type { Block } from './blocks';
 
 /** How far down the page a block starts. One past the last block, it is the page's height. */
-export type TopOf = (index: number) => number;
+type TopOf = (index: number) => number;
 
 export interface ChapterText {
   blocks: readonly Block[];

@@ -12,7 +12,7 @@ export type Fate = 'added' | 'updated' | 'kept' | 'same' | 'binned' | 'erased';
 
 export type Tally = { kind: Kind; total: number } & Record<Fate, AnyRecord[]>;
 
-export interface Merge {
+interface Merge {
   /** One for each kind that the file holds. */
   tallies: Tally[];
   conflicts: Conflict[];

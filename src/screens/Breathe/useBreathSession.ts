@@ -5,7 +5,7 @@ import { breathAt, type Rhythm } from '../../rules/breathing';
 import { paused, read, running, UNSTARTED, type Stopwatch } from '../../rules/stopwatch';
 import { stopAll } from '../../stores/watching';
 
-export type SessionStatus = Stopwatch['status'] | 'finished';
+type SessionStatus = Stopwatch['status'] | 'finished';
 
 /** A session's clock. It renders once a second, and pauses when the screen or the app is left. */
 export function useBreathSession(rhythm: Rhythm, onFinish: () => void) {

@@ -1,4 +1,4 @@
-import { useKeepAwake } from 'expo-keep-awake';
+import { StayAwake } from '../../components/domain/StayAwake';
 import { Column } from '../../components/ui/Layout';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Text } from '../../components/ui/Text';
@@ -6,11 +6,10 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 /** Long work's progress. The screen stays on for as long as it shows. */
 export function Working({ label, share }: { label: string; share: number }) {
-  // A browser may refuse the wake lock, and then there is none to release.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useAnnouncement(label);
   return (
     <Column gap="sm">
+      <StayAwake />
       <ProgressBar label={label} share={share} />
       <Text variant="small" color="muted" centered>
         {label}

@@ -1,6 +1,6 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { StyleSheet } from 'react-native';
 import { SceneSound } from '../../../components/domain/SceneSound';
+import { StayAwake } from '../../../components/domain/StayAwake';
 import { Icon } from '../../../components/ui/Icon';
 import { Column, Row } from '../../../components/ui/Layout';
 import { Text } from '../../../components/ui/Text';
@@ -19,12 +19,6 @@ const LABELS = {
   hold2: 'Hold',
   end: 'Finished',
 };
-
-function StayAwake() {
-  // A browser may refuse the wake lock, and there is then nothing to let go of.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
-}
 
 export function Player({
   session: { rhythm, breath, status, activeMs },

@@ -20,7 +20,7 @@ export function useReadingStyle() {
 }
 
 /** What the blocks of a chapter need from the reader around them. */
-export interface ReaderPage {
+interface ReaderPage {
   title: string;
   textStyle: ReturnType<typeof useReadingStyle>;
   highlights: readonly SavedQuote[];
