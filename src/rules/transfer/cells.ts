@@ -51,9 +51,10 @@ export const wholeNumber = plain('a plain whole number', (cell, readDay) => {
   return Number.isInteger(value) ? value : undefined;
 });
 
-const FLAGS = new Map(
-  Object.entries({ true: true, yes: true, 1: true, false: false, no: false, 0: false }),
-);
+// A spreadsheet saves true and false in its own language.
+const YES = 'true yes 1 wahr vrai verdadero verdadeiro vero waar'.split(' ');
+const NO = 'false no 0 falsch faux falso onwaar'.split(' ');
+const FLAGS = new Map([...YES, ...NO].map((word) => [word, YES.includes(word)]));
 
 export const flag = plain<boolean>('true or false', (cell) => FLAGS.get(cell.toLowerCase()));
 

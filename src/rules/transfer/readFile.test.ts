@@ -37,6 +37,7 @@ const RESAVED = {
       )
       .join('\n'),
   'TRUE and FALSE': cellsAs((cell) => cell.replace(/^(true|false)$/, (flag) => flag.toUpperCase())),
+  'WAHR and FALSCH': cellsAs((cell) => cell.replace(/^true$/, 'WAHR').replace(/^false$/, 'FALSCH')),
   'dates with dots': datesAs('$3.$2.$1'),
   'dates with a time': datesAs('$1/$2/$3 00:00:00'),
   'moments without T and Z': cellsAs((cell) => cell.replace(/^(\d{4}-.{5})T(.+)Z$/, '$1 $2')),
