@@ -175,3 +175,11 @@ test('after an hour of chat a line suggests a break', async ({ app }) => {
   await app.say('There is more');
   await expect(app.text('a good time for a break')).toBeInViewport();
 });
+
+test('after sending by keyboard, the next message can be typed at once', async ({ app, page }) => {
+  await app.open('/chat', { signedIn: true });
+  await app.messageBox.fill('Hello');
+  for (const key of ['Tab', 'Enter']) await page.keyboard.press(key);
+  await expect(app.text('scripted reply')).toBeVisible();
+  await expect(app.messageBox).toBeFocused();
+});

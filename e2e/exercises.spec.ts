@@ -1,5 +1,8 @@
+import { exportOf } from '../test/exportOf';
+import { answered } from '../test/sittings';
 import { expect, test, TODAY } from './support/app';
-import { answer, listWorries, sortWorries, untilStored } from './support/practice';
+import { answer, doubleTap, listWorries, sortWorries, untilStored } from './support/practice';
+import { chooseFile } from './support/transfer';
 
 const CONTROL = '/exercises/dichotomy-of-control';
 
@@ -75,4 +78,33 @@ test('an exercise leads to its passage, and a paid one to the paywall', async ({
   await expect(page.getByRole('img', { name: 'Locked' })).toHaveCount(9);
   await app.restart('/exercises/four-virtues');
   await expect(app.button('See Hodie Plus')).toBeVisible();
+});
+
+test('a double tap sorts one worry', async ({ app, page }) => {
+  await app.open(CONTROL);
+  await listWorries({ app, page });
+  await app.button('Next').click();
+  await doubleTap(page, app.button('In my control'));
+  await expect(app.text('2 to sort')).toBeVisible();
+});
+
+test('restored answers can be finished, even without the pack that their exercise came in', async ({
+  app,
+  page,
+}) => {
+  const guide = {
+    id: 'from-a-pack',
+    title: 'A letter',
+    steps: [{ kind: 'text', prompt: 'To whom?' }],
+  };
+  await app.open('/settings/data');
+  await chooseFile(page, exportOf({ sittings: [answered(guide, 'To my younger self')] }));
+  await app.button('Import').click();
+  await expect(app.text('Imported 1 unfinished exercise.')).toBeVisible();
+
+  await app.restart('/exercises');
+  await page.getByRole('button', { name: /^A letter/ }).click();
+  await app.button('Finish').click();
+  await expect(app.text('In your words')).toBeVisible();
+  expect((await app.stored()).entries).toMatchObject([{ body: 'To whom?\nTo my younger self' }]);
 });

@@ -47,6 +47,9 @@ test('feedback written signed out outlasts a restart, and goes with its log afte
   await app.button('Send').click();
   await expect.poll(() => storedStatuses(page)).toEqual(['queued']);
 
+  await app.restart('/settings/delete');
+  await expect(app.text('1 note of feedback will be deleted unsent.')).toBeVisible();
+
   await app.restart('/feedback');
   await app.button('Sign in').click();
   expect(calls).toEqual([]);

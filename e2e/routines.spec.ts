@@ -1,7 +1,10 @@
+import { newEntry } from '../src/rules/records/entry';
 import { newTask } from '../src/rules/records/goal';
 import { newHabit } from '../src/rules/records/habit';
+import { unzipped } from '../test/otherApps';
 import { expect, test, TODAY } from './support/app';
-import { answer, untilStored } from './support/practice';
+import { answer, doMorning, doubleTap, untilStored } from './support/practice';
+import { downloadExport } from './support/transfer';
 
 const card = (page) => page.getByTestId('routine-card');
 
@@ -101,4 +104,73 @@ test('an unfinished morning resumes after a kill, is shown back, and is kept ove
   await expect
     .poll(async () => (await app.stored()).entries)
     .toMatchObject([{ day: TODAY, body: 'What matters today?\nHalf a thought' }]);
+});
+
+test('a double tap moves one step, and finishes nothing', async ({ app, page }) => {
+  await app.open('/routine/morning');
+  await doubleTap(page, app.button('Next'));
+  await expect(app.text('Settle in')).toBeVisible();
+  await doubleTap(page, app.button('Skip'));
+  await page.getByRole('textbox').fill('One thing');
+  await doubleTap(page, app.button('Next'));
+  await answer({ app, page }, 'What may go wrong', 'Haste', 'Finish');
+  await expect
+    .poll(async () => (await app.stored()).entries[0]?.body)
+    .toMatch(/One thing[^]*Haste/);
+});
+
+test('a review that runs past midnight stays with its own day', async ({ app, page }) => {
+  const tools = { app, page };
+  await app.open('/routine/evening', { now: `${TODAY}T23:50:00Z` });
+  await answer(tools, 'What went badly?', 'I stayed up.');
+  await page.clock.fastForward('15:00');
+  await answer(tools, 'What went well?', 'I still came.');
+  for (const name of ['Next', 'Finish']) await app.button(name).click();
+  await expect(card(page)).toHaveText(/Your five minutes.*Morning routine/);
+  expect(await app.stored()).toMatchObject({
+    entries: [{ day: TODAY }],
+    practice: [{ day: TODAY }],
+  });
+});
+
+test('a routine left open and unanswered overnight counts for the new day', async ({
+  app,
+  page,
+}) => {
+  await app.open('/routine/morning');
+  await expect(app.text('A thought for today')).toBeVisible();
+  await comeBackAt('2025-06-16T07:00:00Z', { app, page });
+  await doMorning({ app, page });
+  await expect(card(page)).toHaveText(/Done.*Morning routine/);
+  expect((await app.stored()).entries).toMatchObject([{ day: '2025-06-16' }]);
+});
+
+test('a deleted morning is neither shown back nor exported by a review under way', async ({
+  app,
+  page,
+}) => {
+  const morning = newEntry({
+    id: 'am',
+    type: 'exercise',
+    exerciseId: 'morning',
+    day: TODAY,
+    body: 'A secret',
+  });
+  await app.open('/routine/evening', { records: { entries: [morning] } });
+  await expect(app.text('A secret')).toBeVisible();
+  await app.button('Next').click();
+  await answer({ app, page }, 'What went badly?', 'Half a thought', 'Previous step');
+  await untilStored(page, '"at":0');
+
+  await app.restart('/journal/am');
+  await app.button('Delete entry').click();
+  await app.button('Delete').click();
+  await expect.poll(async () => (await app.stored()).entries[0].deletedAt).not.toBeNull();
+  await app.restart('/routine/evening');
+  await expect(app.text('Your journal has nothing from this morning.')).toBeVisible();
+
+  await app.restart('/settings/data');
+  const exported = Object.values(await unzipped(await downloadExport(page))).join();
+  expect(exported).toContain('Half a thought');
+  expect(exported).not.toContain('A secret');
 });

@@ -39,3 +39,11 @@ export async function doMorning({ app, page }) {
 
 export const untilStored = (page, text) =>
   expect.poll(async () => (await readBrowserStorage(page)).join()).toContain(text);
+
+/** Two taps in one place, with the app's clock stopped so that they are close on any machine. */
+export async function doubleTap(page, target) {
+  await target.hover();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+  await target.dblclick({ delay: 50 });
+  await page.clock.resume();
+}

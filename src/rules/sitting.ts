@@ -21,7 +21,7 @@ const itemSchema = z.object({
 const stepSchema = exerciseStepSchema.extend({
   kind: z.enum(['text', 'list', 'sort', 'intro', 'quote', 'breath', 'recall', 'mood', 'habits']),
   passage: passageSchema.nullish(),
-  // The answer, or in a list the item still being typed. An intro or a recall shows it to be read.
+  // The answer, or in a list the item still being typed. An intro shows it to be read.
   text: z.string(),
   items: z.array(itemSchema),
 });

@@ -48,7 +48,7 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
     <Screen
       closes
       title="Check your email"
-      subtitle={`A code is on its way to ${email}`}
+      subtitle={`A code is on its way to ${email}.`}
       footer={
         <Button label="Sign in" size="large" busy={server.busy} onPress={() => signIn(code)} />
       }

@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import type { RefObject } from 'react';
 import { Keyboard, View, type TextInput } from 'react-native';
 import { CHAT_TEXT_LIMIT } from '../../../contract/api';
 import { isWithin } from '../../../contract/length';
@@ -20,7 +20,13 @@ import type { ChatAccess } from './useChatAccess';
 const OFFLINE = 'Chat needs a connection.';
 const TOO_LONG = `Use ${formatNumber(CHAT_TEXT_LIMIT)} characters or fewer, or send it in parts.`;
 
-export function Composer({ access, inputRef }: { access: ChatAccess; inputRef: Ref<TextInput> }) {
+export function Composer({
+  access,
+  inputRef,
+}: {
+  access: ChatAccess;
+  inputRef: RefObject<TextInput | null>;
+}) {
   const styles = useStyles();
   const { chat, activity } = useStores();
   const { draft, awaitedId } = useSelect(chat);
@@ -36,6 +42,7 @@ export function Composer({ access, inputRef }: { access: ChatAccess; inputRef: R
     const crisis = showsCrisisWording(text);
     // The keyboard would hide the card's numbers.
     if (crisis) Keyboard.dismiss();
+    else inputRef.current?.focus();
     chat.send(text, { crisis }).catch(activity.report);
   }
 

@@ -10,7 +10,7 @@ import { useContent } from '../../hooks/useContent';
 import { usePlan } from '../../hooks/usePlan';
 import { useRoutineEntry } from '../../hooks/useRoutineEntry';
 import { useSelect } from '../../hooks/useSelect';
-import { ROUTINE_IDS, sittingToResume, type RoutineId } from '../../rules/routines';
+import { isRoutineId, ROUTINE_IDS, sittingToResume, type RoutineId } from '../../rules/routines';
 import { exerciseIcon } from './exerciseIcon';
 
 const IN_PROGRESS = 'In progress';
@@ -38,6 +38,13 @@ export function ExercisesScreen() {
   const now = useSelect(calendar);
   const plan = usePlan();
   const isBegun = (id: string) => sittingToResume(sittings, id, now) !== undefined;
+  // Begun from a content pack that this device doesn't have.
+  const unlisted = sittings.filter(
+    ({ exerciseId }) =>
+      !isRoutineId(exerciseId) &&
+      isBegun(exerciseId) &&
+      !offered.some(({ id }) => id === exerciseId),
+  );
 
   return (
     <Screen title="Exercises" subtitle="Think one thing through, a step at a time.">
@@ -57,6 +64,16 @@ export function ExercisesScreen() {
             />
           );
         })}
+        {unlisted.map(({ id, exerciseId, title }) => (
+          <PracticeCard
+            key={id}
+            title={title}
+            detail="Pick up where you left off"
+            picture={<IconTile name={exerciseIcon(exerciseId)} />}
+            status={IN_PROGRESS}
+            onPress={() => navigate('Exercise', { id: exerciseId })}
+          />
+        ))}
       </Section>
       <Section title="Every day">
         {ROUTINE_IDS.map((id) => (

@@ -8,28 +8,26 @@ import { useRoutineEntry } from '../../hooks/useRoutineEntry';
 import { useToday } from '../../hooks/useToday';
 import { isRoutineId, type RoutineId } from '../../rules/routines';
 import { newSitting, type Guide } from '../../rules/sitting';
-import { bodyOf } from '../../rules/sittingEntry';
 import { Finished } from './Finished';
 import { Steps } from './Steps';
+import { useMorningWords } from './useMorningWords';
 import { useOpenHabits } from './useOpenHabits';
 
 function Routine({ id }: { id: RoutineId }) {
   const { exercises, services } = useStores();
   const returnToToday = useReturnToToday();
   const routine: Guide = ROUTINES[id];
-  const morningEntry = useRoutineEntry('morning');
-  const openHabits = useOpenHabits(useToday());
+  const today = useToday();
+  const morningWords = useMorningWords(today);
+  const openHabits = useOpenHabits(today);
   const [begun] = useState(() => exercises.toResume(id));
   const [doneBefore] = useState(useRoutineEntry(id));
 
   // A step with nothing to show is left out.
   function begin() {
-    const unfinishedMorning = exercises.toResume('morning');
-    const morning = morningEntry?.body ?? (unfinishedMorning && bodyOf(unfinishedMorning));
-    const steps = routine.steps.flatMap((step) => {
-      if (step.kind === 'recall') return morning ? { ...step, text: morning } : [];
-      return step.kind === 'habits' && openHabits?.length === 0 ? [] : step;
-    });
+    const steps = routine.steps
+      .filter(({ kind }) => kind !== 'recall' || morningWords !== '')
+      .filter(({ kind }) => kind !== 'habits' || openHabits?.length !== 0);
     return newSitting({ ...routine, steps }, services.newId);
   }
 

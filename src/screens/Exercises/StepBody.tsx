@@ -4,16 +4,16 @@ import { Card } from '../../components/ui/Card';
 import { Column } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
 import { TextField } from '../../components/ui/TextField';
-import { ROUTINES } from '../../data/routines';
 import { isAnswered, withAnswer, type Sitting, type Step } from '../../rules/sitting';
 import { space } from '../../theme/tokens';
 import { LazyPlayer } from '../Breathe/LazyPlayer';
 import type { BreathSession } from '../Breathe/useBreathSession';
-import { EarlierAnswer, Written } from './Written';
+import { EarlierAnswer } from './Written';
 import { HabitsStep } from './kinds/HabitsStep';
 import { IntroStep } from './kinds/IntroStep';
 import { ListStep } from './kinds/ListStep';
 import { QuoteStep } from './kinds/QuoteStep';
+import { RecallStep } from './kinds/RecallStep';
 import { SortStep } from './kinds/SortStep';
 import type { ChangeSitting } from './useSitting';
 
@@ -60,7 +60,7 @@ function Control({ sitting, step, change, breath }: Props) {
     case 'breath':
       return <LazyPlayer session={breath} />;
     case 'recall':
-      return <Written body={step.text} prompts={ROUTINES.morning.steps} />;
+      return <RecallStep day={sitting.day} />;
     case 'mood':
       return (
         <Card style={styles.moods}>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Button } from '../../components/ui/Button';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
+import { DoubleTapGuard } from '../../components/ui/DoubleTapGuard';
 import { Column, Row } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { useStores } from '../../contexts/stores';
@@ -67,35 +68,39 @@ export function Steps({ open, onFinished }: Props) {
       closes
       scrollRef={scroll}
       actions={
-        breathing ? (
-          <Button label="Skip" kind="text" size="small" onPress={() => moveBy(1)} />
-        ) : (
-          (at > 0 || hasAnswers(sitting)) && (
-            <Button
-              label="Discard answers"
-              icon="trash-outline"
-              iconOnly
-              kind="text"
-              onPress={() => setDiscarding(true)}
-            />
-          )
-        )
+        <DoubleTapGuard subject={at}>
+          {breathing ? (
+            <Button label="Skip" kind="text" size="small" onPress={() => moveBy(1)} />
+          ) : (
+            (at > 0 || hasAnswers(sitting)) && (
+              <Button
+                label="Discard answers"
+                icon="trash-outline"
+                iconOnly
+                kind="text"
+                onPress={() => setDiscarding(true)}
+              />
+            )
+          )}
+        </DoubleTapGuard>
       }
       footer={
-        <Row gap="md">
-          {at > 0 && (
-            <Button
-              label="Previous step"
-              icon="arrow-back"
-              iconOnly
-              size="large"
-              onPress={() => moveBy(-1)}
-            />
-          )}
-          <Column fill>
-            {breathing ? <SessionButton session={breath} /> : <Button size="large" {...onward} />}
-          </Column>
-        </Row>
+        <DoubleTapGuard subject={at}>
+          <Row gap="md">
+            {at > 0 && (
+              <Button
+                label="Previous step"
+                icon="arrow-back"
+                iconOnly
+                size="large"
+                onPress={() => moveBy(-1)}
+              />
+            )}
+            <Column fill>
+              {breathing ? <SessionButton session={breath} /> : <Button size="large" {...onward} />}
+            </Column>
+          </Row>
+        </DoubleTapGuard>
       }
     >
       {step.kind !== 'intro' && <StepProgress sitting={sitting} />}

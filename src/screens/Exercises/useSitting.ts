@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useStores } from '../../contexts/stores';
-import type { Sitting } from '../../rules/sitting';
+import { canResume } from '../../rules/routines';
+import { hasAnswers, type Sitting } from '../../rules/sitting';
 
 // A longer silence is taken for the phone lying on the table.
 const LONGEST_THOUGHT_MS = 120_000;
@@ -9,7 +10,7 @@ export type ChangeSitting = (edit: (sitting: Sitting) => Partial<Sitting>) => vo
 
 /** The sitting on the screen. Every change is stored at once, with the time that went into it. */
 export function useSitting(open: () => Sitting) {
-  const { exercises, activity, services } = useStores();
+  const { exercises, activity, calendar, services } = useStores();
   const [sitting, setSitting] = useState(open);
   const latest = useRef(sitting);
   const activeAt = useRef(0);
@@ -36,6 +37,13 @@ export function useSitting(open: () => Sitting) {
     setSitting(latest.current);
     exercises.sittings.put(latest.current).catch(activity.report);
   };
+
+  // A routine left open overnight before its first answer belongs to the day on which it is done.
+  const followDay = useEffectEvent(() => {
+    const now = calendar.getState();
+    if (!hasAnswers(sitting) && !canResume(sitting, now)) change(() => ({ day: now.today }));
+  });
+  useEffect(() => calendar.subscribe(() => followDay()), [calendar]);
 
   /** After this, a stray tap while the screen slides away can't store the sitting again. */
   async function end(how: (sitting: Sitting) => Promise<unknown>) {

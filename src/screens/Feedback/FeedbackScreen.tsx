@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { GoneScreen } from '../../components/domain/DeadEnds';
 import { Button } from '../../components/ui/Button';
+import { DoubleTapGuard } from '../../components/ui/DoubleTapGuard';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { WaitingScreen } from '../../components/ui/WaitingScreen';
@@ -20,12 +21,14 @@ function Thanks({ sent }: { sent: boolean }) {
   return (
     <Screen
       footer={
-        <Button
-          label="Done"
-          size="large"
-          kind={needsSignIn ? 'outlined' : 'filled'}
-          onPress={useGoBack()}
-        />
+        <DoubleTapGuard subject="thanks">
+          <Button
+            label="Done"
+            size="large"
+            kind={needsSignIn ? 'outlined' : 'filled'}
+            onPress={useGoBack()}
+          />
+        </DoubleTapGuard>
       }
     >
       <EmptyState

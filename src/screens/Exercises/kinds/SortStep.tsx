@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
+import { DoubleTapGuard } from '../../../components/ui/DoubleTapGuard';
 import { Column, Row } from '../../../components/ui/Layout';
 import { RowGroup } from '../../../components/ui/ListRow';
 import { Section } from '../../../components/ui/Section';
@@ -28,7 +29,7 @@ export function SortStep({ items, onChange }: Props) {
     return <Banner message="There is nothing to sort yet. Go back a step to list a worry." />;
 
   return (
-    <>
+    <DoubleTapGuard subject={unsorted.length} style={styles.piles}>
       {next && (
         <Card style={styles.card}>
           <Column gap="sm" role="status">
@@ -67,8 +68,12 @@ export function SortStep({ items, onChange }: Props) {
           )
         );
       })}
-    </>
+    </DoubleTapGuard>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: space.card }, choice: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  piles: { gap: space.lg },
+  card: { gap: space.card },
+  choice: { flexGrow: 1 },
+});

@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
+import { DoubleTapGuard } from '../../../components/ui/DoubleTapGuard';
 import { Column } from '../../../components/ui/Layout';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
@@ -10,6 +12,7 @@ import type { Block } from '../../../rules/library/blocks';
 import { citation, type Book } from '../../../rules/library/book';
 import { highlightsIn } from '../../../rules/library/excerpts';
 import type { SavedQuote } from '../../../rules/records/reading';
+import { space } from '../../../theme/tokens';
 import { MarkedText } from '../MarkedText';
 import { HighlightActions } from './HighlightActions';
 import { SentencePicker } from './SentencePicker';
@@ -47,7 +50,7 @@ export function HighlightSheet({ book, block, highlights, onClose }: Props) {
       {choosing ? (
         <SentencePicker paragraph={block.text} onSave={save.run} />
       ) : (
-        <>
+        <DoubleTapGuard subject={saved.length} style={styles.saved}>
           {saved.map((quote) => (
             <Card key={quote.id}>
               <Column gap="lg">
@@ -66,8 +69,10 @@ export function HighlightSheet({ book, block, highlights, onClose }: Props) {
               onPress={() => setChoosing(true)}
             />
           )}
-        </>
+        </DoubleTapGuard>
       )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ saved: { gap: space.lg } });
