@@ -1,10 +1,10 @@
 import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { WithStorageBanner } from './components/domain/StorageBanner';
 import { Themed } from './components/domain/Themed';
-import { Toast } from './components/domain/Toast';
+import { WithToast } from './components/domain/Toast';
 import { RestartContext, StoresContext } from './contexts/stores';
 import { useOptionalProfile } from './hooks/useProfile';
 import { useReducedMotion } from './hooks/useReducedMotion';
@@ -12,12 +12,13 @@ import { useSelect } from './hooks/useSelect';
 import { useHour } from './hooks/useToday';
 import { GestureRoot } from './navigation/GestureRoot';
 import { Navigation } from './navigation/Navigation';
+import { remembered } from './rules/remembered';
 import { partOfDay } from './rules/time';
 import { LaunchScreen } from './screens/Launch/LaunchScreen';
 import { LockGate } from './screens/Lock/LockGate';
 import { DeletionNotice } from './screens/Privacy/DeletionNotice';
 import type { Services } from './services';
-import { createLauncher } from './stores/launcher';
+import { createLauncher, type Launcher } from './stores/launcher';
 import { fontFiles } from './theme/fontFiles';
 
 function OpenApp({ reducedMotion }: { reducedMotion: boolean }) {
@@ -27,19 +28,24 @@ function OpenApp({ reducedMotion }: { reducedMotion: boolean }) {
       partOfDay={partOfDay(useHour())}
       reducedMotion={reducedMotion}
     >
-      <LockGate>
-        <WithStorageBanner>
-          <Navigation />
-        </WithStorageBanner>
-        <DeletionNotice />
-      </LockGate>
-      <Toast />
+      <WithToast>
+        <LockGate>
+          <WithStorageBanner>
+            <Navigation />
+          </WithStorageBanner>
+          <DeletionNotice />
+        </LockGate>
+      </WithToast>
     </Themed>
   );
 }
 
+// Android mounts the app anew with each new activity, as after a change of text size. With one
+// launcher, the old stores finish their writes before the new ones read.
+const launchers = new WeakMap<Services, Launcher>();
+
 export function App({ services }: { services: Services }) {
-  const [launcher] = useState(() => createLauncher(services));
+  const launcher = remembered(launchers, services, () => createLauncher(services));
   const launch = useSelect(launcher);
   const reducedMotion = useReducedMotion();
   const [fontsLoaded, fontError] = useFonts(fontFiles);

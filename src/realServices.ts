@@ -11,6 +11,7 @@ import { reminders } from './services/reminders/adapter';
 import { secrets } from './services/secrets/adapter';
 import { storage } from './services/storage/adapter';
 import { storeReview } from './services/storeReview';
+import { timeZone } from './services/timeZone/adapter';
 import { onUncaught } from './services/uncaught';
 import { writerLock } from './services/writerLock/adapter';
 import { widgets } from './widgets/adapter';
@@ -19,6 +20,7 @@ export const createRealServices = (serverUrl: string | undefined): Services => (
   storage,
   writerLock,
   lifecycle,
+  timeZone,
   newId: randomUUID,
   onUncaught,
   billing,

@@ -23,10 +23,10 @@ function createSignal() {
  */
 export async function openTestCore(build, { records = {}, values, services = {} } = {}) {
   values ??= new Map(await toStoredValues({ profile: [sampleProfile()], ...records }));
-  const [returning, leaving] = [createSignal(), createSignal()];
+  const [returning, leaving, hiding] = [createSignal(), createSignal(), createSignal()];
   const all = {
     storage: withFaults(createMemoryStorage(values)),
-    lifecycle: { onReturn: returning.on, onLeave: leaving.on },
+    lifecycle: { onReturn: returning.on, onLeave: leaving.on, onBackground: hiding.on },
     billing: createFakeBilling(),
     newId: randomUUID,
     ...services,
@@ -40,6 +40,7 @@ export async function openTestCore(build, { records = {}, values, services = {} 
     values,
     returnToApp: returning.fire,
     leaveApp: leaving.fire,
+    hideApp: hiding.fire,
     stored: () => fromStoredValues(values),
   };
 }

@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-import { onBackground } from '../../src/services/deviceLock/onBackground';
 import type { DeviceLock } from '../../src/services/deviceLock/types';
 import type { DevSetup } from '../setup';
 
@@ -11,7 +10,6 @@ export function createFakeDeviceLock({ deviceLock = 'accepts' }: DevSetup = {}) 
     previewHidden: false,
   }));
   const lock: DeviceLock = {
-    onBackground,
     availability: async () => (state.getState().noPasscode ? 'noPasscode' : 'ready'),
     async confirmOwner() {
       const { prompts, refuses, noPasscode } = state.getState();

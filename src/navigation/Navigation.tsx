@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { GoneScreen } from '../components/domain/DeadEnds';
@@ -14,6 +18,7 @@ import { linking } from './linking';
 import { routes } from './routes';
 import { Tabs } from './Tabs';
 import { useLoadBehindToday } from './useLoadBehindToday';
+import { useZoneChange } from './useZoneChange';
 
 const Stack = createNativeStackNavigator();
 const OnboardingScreen = lazyScreen(() => import('../screens/Onboarding/OnboardingScreen'));
@@ -32,10 +37,19 @@ export function Navigation() {
     }),
     [palette],
   );
+  const navigation = useNavigationContainerRef();
   useLoadBehindToday();
+  useZoneChange(navigation);
 
   return (
-    <NavigationContainer linking={links} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigation}
+      linking={links}
+      theme={theme}
+      // Before onboarding, a widget's link names a screen that is not there yet.
+      onUnhandledAction={onboarded ? undefined : () => {}}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => (
@@ -57,7 +71,11 @@ export function Navigation() {
               key={name}
               name={name}
               component={screen}
-              options={{ animation: reducedMotion ? 'fade' : (enters ?? 'slide_from_right') }}
+              options={{
+                animation: reducedMotion ? 'fade' : (enters ?? 'slide_from_right'),
+                // iOS 26 goes back on a swipe from anywhere, which a slider or a selection would set off.
+                ...(enters && { fullScreenGestureEnabled: false }),
+              }}
             />
           ))}
       </Stack.Navigator>

@@ -14,6 +14,9 @@ const ICONS = {
   Mementos: 'grid',
 } as const;
 
+// iOS has no trait for a tab, so VoiceOver would not say that it can be pressed.
+const TAB_ROLE = process.env.EXPO_OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   return (
@@ -30,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Touchable
               key={key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={active}
               onPress={open}
               style={styles.tab}

@@ -24,8 +24,9 @@ const tapReminder = (app) => app.services.reminders.tap({ message: { link: 'hodi
 
 function mount(app) {
   const config = { initialRouteName: 'Today', screens };
+  const links = incomingLinks({ ...app, zoneChange: { resume: () => null } });
   render(
-    <NavigationContainer linking={{ prefixes: ['hodie://'], config, ...incomingLinks(app) }}>
+    <NavigationContainer linking={{ prefixes: ['hodie://'], config, ...links }}>
       <Stack.Navigator>
         {Object.keys(screens).map((name) => (
           <Stack.Screen key={name} name={name} component={Text} />

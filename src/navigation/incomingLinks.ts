@@ -18,6 +18,7 @@ const launchLink = () =>
 /** The links that reach a phone: from widgets and other apps, and from tapped reminders. */
 export function incomingLinks({
   reminders,
+  zoneChange,
 }: Stores): Pick<LinkingOptions<object>, 'getInitialURL' | 'subscribe'> {
   let open: ((link: string) => void) | undefined;
   let mounted = false;
@@ -29,7 +30,8 @@ export function incomingLinks({
 
   return {
     async getInitialURL() {
-      const link = await launchLink();
+      // After a reload, the phone still answers with the link that first started the app.
+      const link = zoneChange.resume() ?? (await launchLink());
       // The navigator drops links until it has rendered this answer, so later taps wait for that.
       requestIdleCallback(
         () => {

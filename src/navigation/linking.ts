@@ -1,8 +1,11 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { linkTo } from '../rules/links';
 import { routes } from './routes';
 
 export const linking: LinkingOptions<ReactNavigation.RootParamList> = {
-  prefixes: ['hodie://'],
+  prefixes: [linkTo()],
+  // Expo's own modules, such as the dev client, open the app through our scheme too.
+  filter: (url) => !url.startsWith(linkTo('expo-')),
   config: {
     // A link always has the tabs beneath it, so Back has somewhere to go.
     initialRouteName: 'Tabs',

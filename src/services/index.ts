@@ -9,6 +9,7 @@ import type { Reminders } from './reminders/types';
 import type { Secrets } from './secrets/types';
 import type { KeyValueStorage } from './storage/types';
 import type { StoreReview } from './storeReview';
+import type { TimeZone } from './timeZone/types';
 import type { Widgets } from './widgets';
 import type { WriterLock } from './writerLock/types';
 
@@ -17,6 +18,7 @@ export interface Services {
   storage: KeyValueStorage;
   writerLock: WriterLock;
   lifecycle: Lifecycle;
+  timeZone: TimeZone;
   newId(): string;
   onUncaught(listener: (error: unknown) => void): () => void;
   billing: Billing;

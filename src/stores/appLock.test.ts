@@ -3,15 +3,10 @@ import { openTestCore } from '../../test/testCore';
 import { createAppLock, selectCovered } from './appLock';
 
 async function openUnlocked() {
-  let toBackground;
   const deviceLock = {
     availability: async () => 'ready',
     confirmOwner: jest.fn(async () => true),
     hidePreview: async () => {},
-    onBackground(listener) {
-      toBackground = listener;
-      return () => {};
-    },
   };
   const app = await openTestCore((core) => ({ appLock: createAppLock(core) }), {
     services: { deviceLock },
@@ -25,7 +20,7 @@ async function openUnlocked() {
     become(state) {
       if (state === 'active') return app.returnToApp();
       app.leaveApp();
-      if (state === 'background') toBackground();
+      if (state === 'background') app.hideApp();
     },
   };
 }

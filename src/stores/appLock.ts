@@ -84,7 +84,7 @@ export function createAppLock({ services: { deviceLock, lifecycle }, database, a
         () => whileOn(false),
         lifecycle.onLeave(() => prompting || store.setState({ away: true })),
         lifecycle.onReturn(() => arrive(promptOnReturn)),
-        deviceLock.onBackground(() => {
+        lifecycle.onBackground(() => {
           promptOnReturn = !prompting;
           store.setState({ confirmed: false });
         }),

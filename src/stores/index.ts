@@ -16,6 +16,7 @@ import { openDatabase } from './storage/database';
 import { createSubscription } from './subscription';
 import { stopAll } from './watching';
 import { createWidgetSync } from './widgets';
+import { createZoneChange } from './zoneChange';
 
 /** Opens storage and reads what Today needs. Nothing is written until the stores are watched. */
 export async function openStores(services: Services) {
@@ -26,6 +27,8 @@ export async function openStores(services: Services) {
   const habits = createHabits(core, subscription);
   const practice = createPractice(core, subscription);
   const account = createAccount(core);
+  const chat = createChat(core, account, subscription);
+  const appLock = createAppLock(core);
   const stores = {
     ...core,
     subscription,
@@ -34,12 +37,13 @@ export async function openStores(services: Services) {
     habits,
     practice,
     account,
+    chat,
+    appLock,
     journal: createJournal(core),
     goals: createGoals(core),
     exercises: createExercises(core, practice),
-    chat: createChat(core, account, subscription),
     feedback: createFeedback(core, account),
-    appLock: createAppLock(core),
+    zoneChange: createZoneChange(core, chat, appLock),
     reminders: createReminderSync(core, habits),
     widgets: createWidgetSync(core, quotes, content, subscription),
   };

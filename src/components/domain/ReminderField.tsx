@@ -1,6 +1,5 @@
 import { useStores } from '../../contexts/stores';
 import { useAction } from '../../hooks/useAction';
-import { useLargeText } from '../../hooks/useLargeText';
 import { useSelect } from '../../hooks/useSelect';
 import { formatClockTime } from '../../rules/format';
 import { Banner } from '../ui/Banner';
@@ -25,7 +24,6 @@ export function ReminderField({ label, value, onChange, ...field }: Props) {
   const { permission } = useSelect(reminders);
   const ask = useAction(reminders.requestPermission);
   const openSettings = useAction(() => services.reminders.openSettings());
-  const largeText = useLargeText();
   const blocked = permission === 'denied' || permission === 'unavailable';
 
   function turn(on: boolean) {
@@ -37,7 +35,7 @@ export function ReminderField({ label, value, onChange, ...field }: Props) {
     <>
       <RowGroup>
         <SwitchRow
-          icon={largeText ? undefined : 'notifications-outline'}
+          icon="notifications-outline"
           title={label}
           detail={blocked && value ? `Paused, set for ${formatClockTime(value)}` : undefined}
           disabled={blocked}

@@ -20,6 +20,7 @@ export function DateField({ value, onChange, optional, startAt, ...field }: Date
       mode="date"
       shown={day && formatDay(day, 'long')}
       startAt={noonOf(day ?? startAt ?? dayOf(new Date()))}
+      yearFirst={!day && !!startAt}
       onPick={(moment) => onChange(dayOf(moment))}
       onClear={optional ? () => onChange('') : undefined}
     />

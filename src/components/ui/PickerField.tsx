@@ -1,12 +1,12 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useTheme } from '../../contexts/theme';
 import { Button } from './Button';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Row } from './Layout';
-import { Sheet } from './Sheet';
+import { InSheetContext, Sheet } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -15,15 +15,18 @@ interface Props extends FieldProps {
   /** The chosen value in words, or nothing while there is none. */
   shown: string | undefined;
   startAt: Date;
+  /** The date lies years away, too far to page to by months. */
+  yearFirst?: boolean;
   onPick(moment: Date): void;
   onClear?(): void;
 }
 
-/** Opens the phone's own date or time picker: a dialog on Android, wheels in a sheet on iOS. */
-export function PickerField({ mode, shown, startAt, onPick, onClear, ...field }: Props) {
+/** Opens the phone's own date or time picker: a dialog on Android, wheels on iOS. */
+export function PickerField({ mode, shown, startAt, yearFirst, onPick, onClear, ...field }: Props) {
   const box = useFieldStyles();
   const { dark } = useTheme().palette;
   const [turning, setTurning] = useState<Date | null>(null);
+  const inSheet = use(InSheetContext);
   const words = shown ?? `Choose a ${mode}`;
 
   function open() {
@@ -32,6 +35,7 @@ export function PickerField({ mode, shown, startAt, onPick, onClear, ...field }:
     DateTimePickerAndroid.open({
       mode,
       value: startAt,
+      startOnYearSelection: yearFirst,
       onValueChange: (_, moment) => onPick(moment),
     });
   }
@@ -40,6 +44,26 @@ export function PickerField({ mode, shown, startAt, onPick, onClear, ...field }:
     setTurning(null);
     onPick(moment);
   }
+
+  // Among a sheet's own fields each turn counts at once, since that sheet's button may come next.
+  function turn(moment: Date) {
+    setTurning(moment);
+    if (inSheet) onPick(moment);
+  }
+
+  const wheels = turning && (
+    <>
+      <DateTimePicker
+        mode={mode}
+        display="spinner"
+        value={turning}
+        themeVariant={dark ? 'dark' : 'light'}
+        onValueChange={(_, moment) => turn(moment)}
+        style={styles.wheels}
+      />
+      <Button label="Done" kind={inSheet ? 'outlined' : 'filled'} onPress={() => finish(turning)} />
+    </>
+  );
 
   return (
     <Field {...field}>
@@ -64,17 +88,11 @@ export function PickerField({ mode, shown, startAt, onPick, onClear, ...field }:
           />
         )}
       </Row>
-      {turning && (
-        <Sheet visible title={field.label} onClose={() => setTurning(null)}>
-          <DateTimePicker
-            mode={mode}
-            display="spinner"
-            value={turning}
-            themeVariant={dark ? 'dark' : 'light'}
-            onValueChange={(_, moment) => setTurning(moment)}
-            style={styles.wheels}
-          />
-          <Button label="Done" onPress={() => finish(turning)} />
+      {inSheet ? (
+        wheels
+      ) : (
+        <Sheet visible={!!turning} title={field.label} onClose={() => setTurning(null)}>
+          {wheels}
         </Sheet>
       )}
     </Field>

@@ -1,9 +1,10 @@
-import { use, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, use, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CoveredContext } from '../../contexts/covered';
 import { themedStyles } from '../../contexts/theme';
 import { COLUMN_WIDTH, radius, SCRIM, space } from '../../theme/tokens';
+import { useWindowInsets } from './AboveBar';
 import { Button } from './Button';
 import { Row } from './Layout';
 import { Rise } from './Rise';
@@ -16,10 +17,24 @@ interface Props {
   children: ReactNode;
 }
 
+/** What floats over every sheet. */
+export const SheetOverlayContext = createContext<ReactNode>(null);
+
+/** No sheet may open from another: closing both at once leaves iOS's outer one stuck on screen. */
+export const InSheetContext = createContext(false);
+
 export function Sheet({ visible, title, onClose, children }: Props) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
   const covered = use(CoveredContext);
+  const overlay = use(SheetOverlayContext);
+  const screen = use(NavigationContext);
+  const close = useEffectEvent(onClose);
+
+  // A link or a reminder can open another screen, which the sheet would go on covering.
+  useEffect(() => {
+    if (visible) return screen?.addListener('blur', () => close());
+  }, [visible, screen]);
   if (!visible) return null;
 
   return (
@@ -28,11 +43,13 @@ export function Sheet({ visible, title, onClose, children }: Props) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.scrim, { paddingTop: insets.top + space.gutter }]}
       >
         <View
@@ -40,7 +57,7 @@ export function Sheet({ visible, title, onClose, children }: Props) {
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <Rise style={styles.sheet}>
+        <Rise onAccessibilityEscape={onClose} style={styles.sheet}>
           <Row style={styles.header}>
             <Text variant="serifHeading" level={2} style={styles.title}>
               {title}
@@ -54,10 +71,11 @@ export function Sheet({ visible, title, onClose, children }: Props) {
               { paddingBottom: insets.bottom + space.gutter },
             ]}
           >
-            {children}
+            <InSheetContext value>{children}</InSheetContext>
           </ScrollView>
         </Rise>
       </KeyboardAvoidingView>
+      {overlay}
     </Modal>
   );
 }

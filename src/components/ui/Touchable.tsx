@@ -1,8 +1,7 @@
-import { use, useState, type ReactNode } from 'react';
+import { use, useMemo, useState, type ReactNode } from 'react';
 import {
   Animated,
   Pressable,
-  StyleSheet,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -27,8 +26,16 @@ export function Touchable({ onPress, style, ...props }: TouchableProps) {
   const [pressed] = useState(() => new Animated.Value(0));
   const springTo = (toValue: number) =>
     Animated.spring(pressed, { toValue, speed: 40, useNativeDriver: true }).start();
-  const whenPressed = (value: number) =>
-    pressed.interpolate({ inputRange: [0, 1], outputRange: [1, value] });
+  const { disabled } = props;
+  const look = useMemo(() => {
+    const between = (...outputRange: number[]) =>
+      pressed.interpolate({ inputRange: [0, 1], outputRange });
+    return {
+      transform: [{ scale: between(1, reducedMotion ? 1 : motion.pressedScale) }],
+      // Animated when disabled too: after one press, iOS ignores a plain opacity on this view.
+      opacity: between(disabled ? motion.disabledOpacity : 1, motion.pressedOpacity),
+    };
+  }, [pressed, reducedMotion, disabled]);
 
   return (
     <AnimatedPressable
@@ -40,13 +47,7 @@ export function Touchable({ onPress, style, ...props }: TouchableProps) {
         if (hapticsOn && stores) tapHaptic().catch(stores.activity.logCrash);
         onPress();
       }}
-      style={[
-        style,
-        { transform: [{ scale: whenPressed(reducedMotion ? 1 : motion.pressedScale) }] },
-        props.disabled ? styles.disabled : { opacity: whenPressed(motion.pressedOpacity) },
-      ]}
+      style={[style, look]}
     />
   );
 }
-
-const styles = StyleSheet.create({ disabled: { opacity: motion.disabledOpacity } });

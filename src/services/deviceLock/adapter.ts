@@ -6,14 +6,11 @@ import {
   preventScreenCaptureAsync,
 } from 'expo-screen-capture';
 import { Platform } from 'react-native';
-import { onBackground } from './onBackground';
 import type { DeviceLock } from './types';
 
 const FULL_BLUR = 1;
 
 export const deviceLock: DeviceLock = {
-  onBackground,
-
   availability: async () =>
     (await getEnrolledLevelAsync()) === SecurityLevel.NONE ? 'noPasscode' : 'ready',
 

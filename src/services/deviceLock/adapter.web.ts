@@ -1,9 +1,7 @@
-import { onBackground } from './onBackground';
 import type { DeviceLock } from './types';
 
 // A page can't ask for the device's passcode, or hide itself from the tab switcher.
 export const deviceLock: DeviceLock = {
-  onBackground,
   availability: async () => 'unavailable',
   confirmOwner: async () => false,
   hidePreview: async () => {},

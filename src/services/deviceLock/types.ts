@@ -7,6 +7,4 @@ export interface DeviceLock {
   confirmOwner(reason: string): Promise<boolean>;
   /** Hides the app's picture in the app switcher, or shows it again. */
   hidePreview(hidden: boolean): Promise<void>;
-  /** The app is out of sight. Unlike leaving, a system prompt over the app doesn't count. */
-  onBackground(listener: () => void): () => void;
 }
