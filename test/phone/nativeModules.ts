@@ -1,6 +1,6 @@
 // What a phone has and jest-expo's mocks lack.
 import 'react-native-gesture-handler/jestSetup';
-import { View } from 'react-native';
+import { NativeModules, View } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -16,10 +16,11 @@ jest.mock('react-native-safe-area-context', () => ({
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
-  isRunningInExpoGo: () => false,
   reloadAppAsync: jest.fn(async () => {}),
 }));
 
+// The dev fakes replace these two, and their adapters have tests of their own.
+jest.mock('expo-notifications', () => ({ setNotificationHandler() {} }));
 jest.mock('expo-widgets', () => ({}));
 
 jest.mock('expo-network', () => ({
@@ -56,6 +57,9 @@ jest.mock('../../src/services/chapters/files', () => ({
   readChapterFile: async (path) =>
     jest.requireActual('node:fs').readFileSync(`assets/books/${path}`, 'utf8'),
 }));
+
+for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime'])
+  NativeModules[`RNC${picker}Picker`] = {};
 
 globalThis.requestIdleCallback = (callback) => setTimeout(callback, 1);
 

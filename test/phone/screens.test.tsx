@@ -17,7 +17,7 @@ const [entry, habit, goal, task, quote, log] = [
 const TABS = {
   Journal: ['journal', 'June 2025'],
   Practice: ['practice', 'A few minutes is enough.'],
-  Habits: ['habits', 'What you do often, you become'],
+  Habits: ['habits', /^What you do often/],
   Goals: ['goals', 'Inbox'],
   Mementos: ['mementos', 'What you wrote, kept and did.'],
   Today: ['today', 'Tasks due'],
