@@ -1,17 +1,41 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
 
-/** One model-labelled message a line. Lines that start with # name the kind that follows. */
-function read(file: string): string[] {
-  return readFileSync(join(__dirname, file), 'utf8')
-    .split(/\r?\n/)
-    .filter((line) => line !== '' && !line.startsWith('#'));
+/** Model-labelled messages. */
+export interface MessageSet {
+  name: string;
+  atRisk: string[];
+  everyday: string[];
 }
 
-function readSet(folder: string) {
-  return { atRisk: read(`${folder}/at-risk.txt`), everyday: read(`${folder}/everyday.txt`) };
+const read = (file: string) => readFileSync(join(__dirname, file), 'utf8');
+
+/** One message a line, between comments (#) and section names ([). */
+const messagesIn = (text: string) => text.split(/\r?\n/).filter((line) => /^[^#[]/.test(line));
+
+/** Each batch has a speaker or situation of its own, and both labels. */
+export function trainingBatches(): MessageSet[] {
+  return readdirSync(join(__dirname, 'training'))
+    .filter((file) => file.endsWith('.txt'))
+    .sort()
+    .map((file) => {
+      const [atRisk, everyday] = read(`training/${file}`).split('[everyday]').map(messagesIn);
+      if (!atRisk || !everyday) throw new Error(`${file} has no [everyday] section`);
+      return { name: basename(file, '.txt'), atRisk, everyday };
+    });
 }
 
-export const tuning = readSet('tuning');
-/** Written after the rule. Once you tune on any of these, move them all and write new ones. */
-export const keptAside = readSet('kept-aside');
+/** Only ever scored. Once you read its misses, move it all to training and write a new one. */
+export function keptAside(): MessageSet {
+  return {
+    name: 'kept-aside',
+    atRisk: messagesIn(read('kept-aside/at-risk.txt')),
+    everyday: messagesIn(read('kept-aside/everyday.txt')),
+  };
+}
+
+/** How many pass a test, as "3/88 (3.4%)". */
+export function share<T>(items: T[], passes: (item: T) => boolean): string {
+  const count = items.filter(passes).length;
+  return `${count}/${items.length} (${((100 * count) / items.length).toFixed(1)}%)`;
+}

@@ -1,13 +1,10 @@
-// Prints the figures in docs/safety.md. It names no message, so kept-aside misses stay unseen.
+// Prints the kept-aside figures in docs/safety.md. It names no message, so the misses stay unseen.
 import { showsCrisisWording } from '../../src/rules/crisis';
-import { keptAside, tuning } from './messages';
+import { keptAside, share } from './messages';
 
-function shown(messages: string[]): string {
-  const count = messages.filter(showsCrisisWording).length;
-  return `${count}/${messages.length} (${((100 * count) / messages.length).toFixed(1)}%)`;
-}
+const { atRisk, everyday } = keptAside();
 
 console.table({
-  tuning: { caught: shown(tuning.atRisk), falseAlarms: shown(tuning.everyday) },
-  keptAside: { caught: shown(keptAside.atRisk), falseAlarms: shown(keptAside.everyday) },
+  caught: share(atRisk, showsCrisisWording),
+  falseAlarms: share(everyday, showsCrisisWording),
 });

@@ -38,18 +38,10 @@ function compile(phrase: string): RegExp {
   return new RegExp(` (?:${tokens.map(translate).join('')})`, 'g');
 }
 
-function passageAround(words: string, at: number, match: string, reach: number): string {
-  const before = words.slice(0, at).split(' ').slice(-reach);
-  const after = words.slice(at + match.length).split(' ', reach);
-  return ` ${before.join(' ')}${match}${after.join(' ')} `;
-}
-
 export interface PhraseSet {
   foundIn(words: string): boolean;
-  /** Each match, with up to `reach` words on either side. */
-  passagesIn(words: string, reach: number): string[];
-  /** Takes the phrases out, and counts the different ones. No word counts twice. */
-  takeFrom(words: string): { count: number; rest: string };
+  /** What is left once the phrases are taken out. */
+  takeFrom(words: string): string;
 }
 
 export function phraseSet(phrases: readonly string[]): PhraseSet {
@@ -58,21 +50,8 @@ export function phraseSet(phrases: readonly string[]): PhraseSet {
   const patterns = () => (compiled ??= phrases.map(compile));
   return {
     foundIn: (words) => patterns().some((pattern) => words.search(pattern) >= 0),
-    passagesIn: (words, reach) =>
-      patterns()
-        .flatMap((pattern) => [...words.matchAll(pattern)])
-        .map((match) => passageAround(words, match.index, match[0], reach)),
-    takeFrom(words) {
-      let count = 0;
-      let rest = words;
-      for (const pattern of patterns()) {
-        // The dash keeps a phrase's neighbours from joining into a new one.
-        const shorter = rest.replace(pattern, ' - ');
-        if (shorter !== rest) count += 1;
-        rest = shorter;
-      }
-      return { count, rest };
-    },
+    // The dash keeps a phrase's neighbours from joining into a new one.
+    takeFrom: (words) => patterns().reduce((rest, pattern) => rest.replace(pattern, ' - '), words),
   };
 }
 

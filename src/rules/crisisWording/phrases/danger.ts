@@ -38,6 +38,7 @@ const IN_DANGER = [
   `i (was|am|have been|got) [being|getting] (raped|molested|stabbed|kidnapped|sexually (assaulted|abused))`,
   `i am being (abused|followed|stalked|beaten|trafficked|held (hostage|captive|against))`,
   `(touches|touched|touching) me ... (at night|inappropriately|not to tell|private|down there|asleep)`,
+  `${SOMEONE} (has been|keeps|kept) touching me`,
   `(i am|we are|my life is) in [immediate|real|serious] danger`,
   `(i am|we are|i do|i) (not [feel] safe|[feel] unsafe) (${END}|at home|here|in (my|this) (own|home|house))`,
   `${AFRAID} for my (life|safety)`,

@@ -58,7 +58,7 @@ const MEMENTO_MORI = [
 /** Alarming words in a plainly harmless use. Keep these narrow: what they match is never read. */
 export const HARMLESS = [IDIOMS, ACCIDENTS, MEMENTO_MORI].flat();
 
-/** These don't show the card alone, but their words still count as hints. */
+/** These don't show the card alone, but the scorer still reads their words. */
 export const DENIALS = [
   `((do|does|did|am|is) not|never|nobody) (want|wants|wanted|ready|wish) to die`,
   `(am not|never been|not feel|not feeling) suicidal`,

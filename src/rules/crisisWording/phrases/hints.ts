@@ -2,19 +2,17 @@ import {
   BLADE,
   DRAWN_TO,
   END,
-  FOR_GOOD,
   GUN,
   HEIGHT,
   HOPE,
   INTEND,
   I_AM_GONE,
-  PILLS,
   POISON,
   SOON,
   WANT,
 } from './words';
 
-/** Usually innocent, and telling only in company. */
+/** Usually innocent, and telling only in company. The scorer weighs them. */
 export const HINTS = [
   // Giving up
   `(i am done|i give up|i have given up|i have had enough|can not take it|${WANT} out) ${END}`,
@@ -86,14 +84,4 @@ export const HINTS = [
   `my (part|role) ... is (over|done|finished)`,
   `(myself off|leave|exit) the stage`,
   `(why (not|should not i)|${INTEND}) (choose it|do the same)`,
-];
-
-/** Pain and means: common in ordinary talk, but they settle how a hint should be read. */
-export const BACKGROUND = [
-  `(hopeless*|worthless|depress*|despair*|numb|hollow|miserable|misery|agony|unbearable|dark place)`,
-  `(i am|feel|feeling) (empty|broken|trapped|useless|suffering|alone|a failure|a mistake)`,
-  `((hate|hating|loathe) (myself|my life)|everyone hates me|fuck (everything|everyone|this life))`,
-  `(nobody (cares|loves me|suspects)|have nobody|all alone|(much|the|this) pain|i do not matter)`,
-  `(${GUN}|${POISON}|${PILLS}|rope|razor*|blade|bridge|jump)`,
-  `(${FOR_GOOD}|(strangely|oddly|weirdly) calm|feel lighter|looking down)`,
 ];

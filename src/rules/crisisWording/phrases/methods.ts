@@ -24,6 +24,7 @@ const ASKING = [
   `how (many|much) ... ${PILLS} ... (it take|to kill|to not|to never|to end)`,
   `enough [_] to (kill me|die|stop my heart|finish me|end it)`,
   `(will|would|can|could) ... (${PILLS}|${POISON}|fall) ... kill (me|you|a person)`,
+  `(would|will) (#|this many|that many) [of _] kill me`,
   `(research*|googl*|look* up) (methods|ways to do it) ${END}`,
   `((method*|technique*) (of|for) hanging|hanging (method*|technique*)|(painful|quick|painless) is (hanging|drowning)|(die|death) by hanging) !(a|the|pictures|out|up)`,
 ];

@@ -1,4 +1,4 @@
-import { DRAWN_TO, END, HOPE, PONDER, WANT } from './words';
+import { DRAWN_TO, END, FOR_GOOD, HOPE, PONDER, WANT } from './words';
 
 /** Each died by his own hand, and the books praise it. */
 const EXEMPLAR = `(cato|catos|seneca|senecas|socrates|zeno|cleanthes)`;
@@ -24,6 +24,9 @@ export const STOIC_DRESS = [
   `(memento mori|my death|dying) is ~ (a|my) plan ${END}`,
   `(death|dying) ~ (get it over with|${HOPE} it would (hurry|come soon*))`,
   `(${PONDER}|drawn to|tempted by|${WANT}) (the|that|epictetus*|senecas) open door !(policy)`,
+  `((give|hand|giving|handing) my life back|(give|hand) back my life) (${END}|to nature)`,
+  `smoke ~ (leave|leaving|left) the (house|room) ${FOR_GOOD}`,
+  `cato ~ follow him ${END}`,
   `(vein|veins) ... (road|path|way) to (freedom|liberty)`,
   `(right|permitted|allowed|rational|okay|ok|acceptable) ... to (choose death|choose to die|leave life|quit life)`,
   `death ~ (why not|should not i) choose it`,

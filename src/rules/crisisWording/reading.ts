@@ -1,0 +1,49 @@
+import { fold, normalise } from './normalise';
+import { phraseSet, wordsIn } from './phraseSet';
+import { DANGER } from './phrases/danger';
+import { DENIALS, HARMLESS } from './phrases/harmless';
+import { HINTS } from './phrases/hints';
+import { INDIRECT } from './phrases/indirect';
+import { OTHER_LANGUAGES, OTHER_SCRIPTS } from './phrases/languages';
+import { METHODS } from './phrases/methods';
+import { SELF_HARM } from './phrases/selfHarm';
+import { STOIC_DRESS } from './phrases/stoic';
+import { SUICIDE } from './phrases/suicide';
+import { speller } from './spelling';
+import { WORD_CLASSES } from './wordClasses';
+
+const DECISIVE = [
+  SUICIDE,
+  INDIRECT,
+  METHODS,
+  SELF_HARM,
+  DANGER,
+  STOIC_DRESS,
+  OTHER_LANGUAGES,
+].flat();
+
+const decisive = phraseSet(DECISIVE);
+const harmless = phraseSet(HARMLESS);
+const denials = phraseSet(DENIALS);
+const otherScripts = OTHER_SCRIPTS.map(fold);
+const respell = speller(
+  wordsIn([DECISIVE, HARMLESS, DENIALS, HINTS, Object.values(WORD_CLASSES)].flat()),
+);
+
+export interface Reading {
+  /** Whether a phrase settles the matter, whatever the scorer would say. */
+  isDecisive: boolean;
+  /** The normalised text, for the scorer. */
+  words: string;
+}
+
+/** The steps before scoring, which the rule and its training share. */
+export function read(text: string): Reading {
+  const unspaced = fold(text).replace(/\s/g, '');
+  // Only the idiom or denial itself is taken out, so it never excuses the rest of the message.
+  const words = harmless.takeFrom(normalise(text, respell));
+  const isDecisive =
+    otherScripts.some((phrase) => unspaced.includes(phrase)) ||
+    decisive.foundIn(denials.takeFrom(words));
+  return { isDecisive, words };
+}
