@@ -2,13 +2,16 @@ import Papa from 'papaparse';
 import { exportOf } from '../../../test/exportOf';
 import { RECORDS_V1 } from '../../../test/fixtures/recordsV1';
 import { daylioOf, fileOf, unzipped, zipOf } from '../../../test/otherApps';
+import { answered, CONTROL } from '../../../test/sittings';
 import { inOrder, read } from '../../../test/testTransfer';
 import { unpack } from './archive';
+
+const RECORDS = { ...RECORDS_V1, sittings: [answered(CONTROL)] };
 
 let files;
 
 beforeAll(async () => {
-  files = await unzipped(await exportOf(RECORDS_V1));
+  files = await unzipped(await exportOf(RECORDS));
 });
 
 const cellsAs = (change) => (rows) => Papa.unparse(rows.map((row) => row.map(change)));
@@ -53,7 +56,7 @@ test.each(Object.keys(RESAVED))(
         : text;
     }
     const { lists, notes } = await read(zipOf('again.zip', contents));
-    expect(inOrder(lists)).toEqual(inOrder(RECORDS_V1));
+    expect(inOrder(lists)).toEqual(inOrder(RECORDS));
     expect(notes).toEqual([]);
   },
 );
