@@ -69,6 +69,8 @@ export const chatBodySchema = z.object({
 
 export const chatAnswerSchema = z.object({
   reply: textUpTo(CHAT_TEXT_LIMIT),
+  /** The model saw a risk, so the app shows the crisis card even if its own rule did not. */
+  atRisk: z.literal(true).optional(),
   /** Free messages left today; null on a paid plan, which has no limit. */
   remaining: z.nullable(z.number().int().nonnegative()),
 });

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { describe, it } from 'node:test';
 
 import type { Script } from '../../dev/server/scriptedModel';
-import { COMPANION_INSTRUCTIONS } from '../src/chat/instructions';
+import { COMPANION_INSTRUCTIONS, RISK_MARK } from '../src/chat/instructions';
 import { assertError, assertReply, inParallel, newChat } from './support/api';
 import { prepareServers } from './support/testServer';
 import { until } from './support/until';
@@ -30,6 +30,19 @@ const DELAYS: Record<string, Script> = {
 
 describe('the companion', () => {
   const serve = prepareServers();
+
+  it("passes on the model's sign of risk, without showing its mark", async (t) => {
+    const { api, world, signIn } = await serve(t);
+    const token = await signIn();
+    world.scriptNextModelCall(({ reply }) => reply(`${RISK_MARK} Please call someone.`));
+    assert.deepEqual(assertReply(await api.chat(token, newChat())), {
+      reply: 'Please call someone.',
+      atRisk: true,
+      remaining: 9,
+    });
+    world.scriptNextModelCall(({ reply }) => reply(RISK_MARK));
+    assert.equal(assertReply(await api.chat(token, newChat())).atRisk, true);
+  });
 
   it('gives the model the instructions and the messages, and returns its reply', async (t) => {
     const { api, world, signIn } = await serve(t, { MODEL_NAME: 'stoa' });

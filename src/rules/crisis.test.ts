@@ -74,8 +74,8 @@ describe('showsCrisisWording', () => {
   // The measured figures, held so that they can't slip. They are short of the goal: see docs/safety.md.
   it('keeps its figures on the kept-aside set', () => {
     const { atRisk, everyday } = keptAside();
-    expect(shareShown(atRisk)).toBeGreaterThanOrEqual(0.79);
-    expect(shareShown(everyday)).toBeLessThanOrEqual(0.025);
+    expect(shareShown(atRisk)).toBeGreaterThanOrEqual(0.81);
+    expect(shareShown(everyday)).toBeLessThanOrEqual(0.02);
   });
 });
 

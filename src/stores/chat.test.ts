@@ -65,3 +65,13 @@ test('saving a reply again keeps what the user added to its entry', async () => 
   await app.chat.saveToJournal(reply);
   expect((await app.stored()).entries).toMatchObject([{ type: 'free', body: 'Go on. I will.' }]);
 });
+
+test('a message that the rule missed gets the crisis card when the model sees a risk', async () => {
+  const app = await open();
+  await app.say('One');
+  app.api.chat.mockResolvedValueOnce({ reply: 'Please call someone.', remaining: 8, atRisk: true });
+  await app.say('Two');
+  expect(texts(app.thread().filter(({ id }) => app.chat.crisisMarks.getState().get(id)))).toEqual([
+    'Two',
+  ]);
+});

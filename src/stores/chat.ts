@@ -82,6 +82,7 @@ export function createChat(core: Core, account: Account, subscription: Subscript
       createdAt: stampAfter(createdAt, nowInstant()),
     } as const;
     await Promise.all([
+      answer.atRisk && thread.crisisMarks.put({ id }),
       messages.put({ ...message, status: 'sent' }, reply),
       noteRemaining(answer.remaining),
     ]);

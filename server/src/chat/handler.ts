@@ -18,7 +18,7 @@ export function chat(services: Services): RequestHandler {
     try {
       const reply = await services.askCompanion(body.messages, modelCall);
       modelCall.signal.throwIfAborted();
-      return { reply, remaining };
+      return { ...reply, remaining };
     } catch (error) {
       await giveBack();
       throw error;
