@@ -27,3 +27,9 @@ export function lazyScreen(load: () => Promise<{ default: ComponentType }>): Laz
 
   return Object.assign(Lazy, { preload });
 }
+
+/** An area's screens load as one piece, because whatever two pieces share is loaded at start-up. */
+export const lazyScreens =
+  <Screens extends Record<keyof Screens, ComponentType>>(load: () => Promise<Screens>) =>
+  (name: keyof Screens) =>
+    lazyScreen(async () => ({ default: (await load())[name] }));

@@ -20,8 +20,9 @@ export const stampAfter = (previous: string | undefined, wanted: string) =>
 
 export const clockTimeOf = (moment: Date) => moment.toTimeString().slice(0, 5);
 
-/** Any moment that shows this time, for pickers and formatters. */
-export const momentShowing = (clockTime: string) => new Date(`2001-01-15T${clockTime}:00`);
+/** A moment that shows this time. It is in this year, since Hermes ignores a zone's past offsets. */
+export const momentShowing = (clockTime: string) =>
+  new Date(`${new Date().getFullYear()}-01-15T${clockTime}:00`);
 
 export type PartOfDay = 'morning' | 'afternoon' | 'evening' | 'night';
 

@@ -10,6 +10,7 @@ import {
   type VerifyAnswer,
   type VerifyBody,
 } from '../../contract/api';
+import { parseJson } from '../rules/json';
 import { ApiError, failedWith, type ApiFailure } from './apiError';
 
 /** A call that fails rejects with an `ApiError`. */
@@ -34,14 +35,6 @@ interface Call<Answer> {
   answer?: z.ZodType<Answer>;
   waitMs?: number;
   cancel?: AbortSignal;
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 /** For an answer that is not in our server's words, such as a proxy's or a hotel wifi's page. */

@@ -37,7 +37,11 @@ export function Touchable({ onPress, style, role = 'button', ...props }: Touchab
 }
 
 const styles = StyleSheet.create({
-  eased: { transitionProperty: 'transform', transitionDuration: '140ms' } as ViewStyle,
+  eased: {
+    userSelect: 'none',
+    transitionProperty: 'transform',
+    transitionDuration: '140ms',
+  } as ViewStyle,
   dimmed: { opacity: motion.pressedOpacity },
   shrunk: { transform: [{ scale: motion.pressedScale }] },
   disabled: { opacity: motion.disabledOpacity },

@@ -1,4 +1,4 @@
-import { lazyScreen } from '../lazyScreen';
+import { lazyScreens } from '../lazyScreen';
 import type { Routes } from './route';
 
 export type DataParams = {
@@ -6,9 +6,7 @@ export type DataParams = {
   Restore: undefined;
 };
 
-// One import for both, since code that two imports share would load at start-up.
-const screen = (name: 'DataScreen' | 'RestoreScreen') =>
-  lazyScreen(async () => ({ default: (await import('../../screens/Data/screens'))[name] }));
+const screen = lazyScreens(() => import('../../screens/Data'));
 
 export const dataRoutes: Routes<DataParams> = {
   Data: { path: 'settings/data', screen: screen('DataScreen') },

@@ -1,5 +1,4 @@
-import type * as Screens from '../../screens/Journal/stackScreens';
-import { lazyScreen } from '../lazyScreen';
+import { lazyScreens } from '../lazyScreen';
 import type { Routes } from './route';
 
 export type JournalParams = {
@@ -10,8 +9,7 @@ export type JournalParams = {
   RecentlyDeleted: undefined;
 };
 
-const screen = (name: keyof typeof Screens) =>
-  lazyScreen(async () => ({ default: (await import('../../screens/Journal/stackScreens'))[name] }));
+const screen = lazyScreens(() => import('../../screens/Journal'));
 
 export const journalRoutes: Routes<JournalParams> = {
   NewEntry: { path: 'journal/new', screen: screen('NewEntryScreen'), enters: 'slide_from_bottom' },

@@ -1,4 +1,4 @@
-import { lazyScreen } from '../lazyScreen';
+import { lazyScreens } from '../lazyScreen';
 import type { Routes } from './route';
 
 export type LibraryParams = {
@@ -11,11 +11,7 @@ export type LibraryParams = {
   Passage: { bookId: string; reference: string; quoteId?: string };
 };
 
-// One chunk for them all: what separate chunks share would load at start-up.
-const screen = (name: keyof LibraryParams) =>
-  lazyScreen(async () => ({
-    default: (await import('../../screens/Library/libraryScreens')).screens[name],
-  }));
+const screen = lazyScreens(() => import('../../screens/Library'));
 
 export const libraryRoutes: Routes<LibraryParams> = {
   Library: { path: 'library', screen: screen('Library') },

@@ -1,4 +1,4 @@
-import { lazyScreen } from '../lazyScreen';
+import { lazyScreens } from '../lazyScreen';
 import type { Routes } from './route';
 
 export type MomentsParams = {
@@ -6,8 +6,7 @@ export type MomentsParams = {
   Scene: { id: string };
 };
 
-const momentsScreen = (name: keyof typeof import('../../screens/Moments')) =>
-  lazyScreen(async () => ({ default: (await import('../../screens/Moments'))[name] }));
+const momentsScreen = lazyScreens(() => import('../../screens/Moments'));
 
 export const momentsRoutes: Routes<MomentsParams> = {
   Moments: { path: 'moments', screen: momentsScreen('MomentsScreen') },

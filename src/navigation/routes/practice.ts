@@ -1,4 +1,4 @@
-import { lazyScreen } from '../lazyScreen';
+import { lazyScreens } from '../lazyScreen';
 import type { Routes } from './route';
 
 export type PracticeParams = {
@@ -12,12 +12,8 @@ export type PracticeParams = {
   Routine: { id: string };
 };
 
-// An area's screens load as one piece, because whatever two pieces share is loaded at start-up.
-const breatheScreen = (name: keyof typeof import('../../screens/Breathe')) =>
-  lazyScreen(async () => ({ default: (await import('../../screens/Breathe'))[name] }));
-
-const exercisesScreen = (name: keyof typeof import('../../screens/Exercises')) =>
-  lazyScreen(async () => ({ default: (await import('../../screens/Exercises'))[name] }));
+const breatheScreen = lazyScreens(() => import('../../screens/Breathe'));
+const exercisesScreen = lazyScreens(() => import('../../screens/Exercises'));
 
 export const practiceRoutes: Routes<PracticeParams> = {
   Breathe: { path: 'breathe', screen: breatheScreen('BreatheScreen') },

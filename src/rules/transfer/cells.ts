@@ -1,6 +1,7 @@
 import type { Day } from '../days';
 import { readInstant, readTime } from './dates';
-import { parseJson, writeJson } from './json';
+import { parseJson } from '../json';
+import { writeJson } from './json';
 
 export interface CellReader<T> {
   /** Completes "… isn't", as in "a date". */

@@ -1,4 +1,5 @@
 import { Refusal } from '../errors';
+import { parseJson } from '../json';
 import type { TextFile } from './archive';
 
 const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
@@ -8,15 +9,6 @@ export const writeJson = (value: unknown, indent?: number) =>
   JSON.stringify(value, null, indent).replace(SURROGATES, (found) =>
     found.length === 2 ? found : `\\u${found.charCodeAt(0).toString(16)}`,
   );
-
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch (error) {
-    if (error instanceof SyntaxError) return undefined;
-    throw error;
-  }
-}
 
 export function readJson(file: TextFile): unknown {
   const value = parseJson(file.text());

@@ -7,7 +7,7 @@ import { openTestCore } from '../../../test/testCore';
 import { StoresContext } from '../../contexts/stores';
 import { createQuotes } from '../../stores/quotes';
 import { createSubscription } from '../../stores/subscription';
-import { screens } from './libraryScreens';
+import * as screens from '.';
 
 jest.mock('../../services/chapters/files', () => ({ readChapterFile: async () => 'Bundled.' }));
 jest.mock('@expo/vector-icons/Ionicons', () => 'Icon');

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 import type { Day } from '../../rules/days';
+import { parseJson } from '../../rules/json';
 
 /** Android cannot read back a value over about 2 MB, and a character can take three bytes. */
 export const CHUNK_LIMIT = 256 * 1024;
@@ -87,10 +88,5 @@ export function parseChunk<T>(
   text: string,
   schema: z.ZodType<T, z.ZodTypeDef, unknown>,
 ): T[] | null {
-  try {
-    return z.array(schema).safeParse(JSON.parse(text)).data ?? null;
-  } catch (error) {
-    if (error instanceof SyntaxError) return null;
-    throw error;
-  }
+  return z.array(schema).safeParse(parseJson(text)).data ?? null;
 }
