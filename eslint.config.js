@@ -51,6 +51,15 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
     rules: {
       'no-empty': 'error',
+      'import/no-duplicates': ['error', { 'prefer-inline': true }],
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'parent', ['index', 'sibling']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'never',
+        },
+      ],
       // The type checker covers these, and much faster.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

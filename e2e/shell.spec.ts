@@ -87,3 +87,12 @@ test('a second tab says that Hodie is open elsewhere, and can take over', async 
   await expect(second.getByRole('radio', { name: 'Olive' })).toBeChecked();
   await expect(app.text('Hodie is open elsewhere')).toBeVisible();
 });
+
+test("the browser's Back leaves no sheet over another tab", async ({ app, page }) => {
+  await app.open();
+  await app.openTab('Journal');
+  await app.button('Filters').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -23,7 +23,11 @@ const formatters = new Map<DateStyle, Intl.DateTimeFormat>();
 export function formatDay(day: Day, style: DateStyle = 'medium'): string {
   const formatter =
     formatters.get(style) ??
-    new Intl.DateTimeFormat(undefined, { ...DATE_STYLES[style], timeZone: 'UTC' });
+    new Intl.DateTimeFormat(undefined, {
+      ...DATE_STYLES[style],
+      timeZone: 'UTC',
+      calendar: 'gregory',
+    });
   formatters.set(style, formatter);
   return formatter.format(new Date(day));
 }

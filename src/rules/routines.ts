@@ -1,5 +1,5 @@
 import { addDays, type Day } from './days';
-import type { Entry } from './records/entry';
+import { isKept, type Entry } from './records/entry';
 import type { Sitting } from './sitting';
 
 export const ROUTINE_IDS = ['morning', 'evening'] as const;
@@ -33,4 +33,4 @@ export function routineFor(sittings: readonly Sitting[], now: Now): RoutineId {
 
 /** The entry that a routine became on a day. */
 export const routineEntry = (entries: readonly Entry[], id: RoutineId, day: Day) =>
-  entries.find((entry) => entry.exerciseId === id && entry.day === day && !entry.deletedAt);
+  entries.find((entry) => entry.exerciseId === id && entry.day === day && isKept(entry));

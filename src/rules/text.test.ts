@@ -30,3 +30,7 @@ test('folding drops case and accents, and keeps other scripts', () => {
     "cafe strasse soren i λογοσ don't 生死",
   );
 });
+
+test('pointed Hebrew folds to its plain letters', () => {
+  expect(foldForSearch('שָׁלוֹם')).toBe('שלום');
+});

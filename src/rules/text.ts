@@ -47,7 +47,7 @@ const PLAIN_FORMS: Record<string, string> = {
   '“': '"',
   '”': '"',
 };
-const ACCENTS = '\\u0300-\\u036f\\u0591-\\u05bd\\u064b-\\u065f';
+const ACCENTS = '\\u0300-\\u036f\\u0591-\\u05bd\\u05bf\\u05c1\\u05c2\\u05c7\\u064b-\\u065f\\u0670';
 const UNPLAIN = new RegExp(`[${ACCENTS}${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
 
 /** Text without case or accents, for comparing a query with what was written. */

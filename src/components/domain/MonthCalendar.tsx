@@ -92,6 +92,7 @@ export function MonthCalendar({ month, onMonthChange, lookOf, onPressDay, childr
       <Row>
         <Button
           label="Previous month"
+          repeats
           icon="chevron-back"
           iconOnly
           kind="text"
@@ -102,6 +103,7 @@ export function MonthCalendar({ month, onMonthChange, lookOf, onPressDay, childr
         </Text>
         <Button
           label="Next month"
+          repeats
           icon="chevron-forward"
           iconOnly
           kind="text"

@@ -15,6 +15,7 @@ export const YearStepper = ({ value, min, max, onChange, children }: Props) => (
   <Row spread>
     <Button
       label="Previous year"
+      repeats
       icon="chevron-back"
       iconOnly
       kind="text"
@@ -24,6 +25,7 @@ export const YearStepper = ({ value, min, max, onChange, children }: Props) => (
     {children}
     <Button
       label="Next year"
+      repeats
       icon="chevron-forward"
       iconOnly
       kind="text"

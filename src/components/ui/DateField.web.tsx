@@ -19,6 +19,7 @@ export function DateField({
       hint={day ? formatDay(day, 'full') : hint}
       placeholder="YYYY-MM-DD"
       autoComplete="off"
+      blurOnSubmit={false}
       onSubmitEditing={() => onSubmit?.()}
     />
   );

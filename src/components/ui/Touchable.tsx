@@ -2,6 +2,7 @@ import { use, useMemo, useState, type ReactNode } from 'react';
 import {
   Animated,
   Pressable,
+  type NativeTouchEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -13,14 +14,31 @@ import { motion } from '../../theme/tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress(): void;
+  /** Takes quick taps one by one, as a stepper does. Otherwise a double tap counts once. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
+const DOUBLE_TAP = { ms: 300, distance: 16 };
+let lastTap: NativeTouchEvent | undefined;
+
+// Shared by all controls, since the first tap may have put another one under the finger.
+function isSecondTap(tap: NativeTouchEvent | undefined) {
+  const first = lastTap;
+  const second =
+    !!first &&
+    !!tap &&
+    tap.timestamp - first.timestamp < DOUBLE_TAP.ms &&
+    Math.hypot(tap.pageX - first.pageX, tap.pageY - first.pageY) < DOUBLE_TAP.distance;
+  lastTap = second ? undefined : tap;
+  return second;
+}
+
 /** The base of everything that can be tapped: it springs in, with a light haptic. */
-export function Touchable({ onPress, style, ...props }: TouchableProps) {
+export function Touchable({ onPress, repeats, style, ...props }: TouchableProps) {
   const { reducedMotion, hapticsOn } = useTheme();
   const stores = use(StoresContext);
   const [pressed] = useState(() => new Animated.Value(0));
@@ -43,7 +61,8 @@ export function Touchable({ onPress, style, ...props }: TouchableProps) {
       {...props}
       onPressIn={() => springTo(1)}
       onPressOut={() => springTo(0)}
-      onPress={() => {
+      onPress={(event) => {
+        if (isSecondTap(event?.nativeEvent) && !repeats) return;
         if (hapticsOn && stores) tapHaptic().catch(stores.activity.logCrash);
         onPress();
       }}

@@ -4,8 +4,11 @@ import { useTheme } from '../../contexts/theme';
 import { motion } from '../../theme/tokens';
 import type { TouchableProps } from './Touchable';
 
+const isSecondTap = (event: unknown) =>
+  event instanceof MouseEvent && event.detail > 0 && event.detail % 2 === 0;
+
 // The browser animates the press itself, where Animated would render on every frame.
-export function Touchable({ onPress, style, role = 'button', ...props }: TouchableProps) {
+export function Touchable({ onPress, repeats, style, role = 'button', ...props }: TouchableProps) {
   const { reducedMotion } = useTheme();
 
   // react-native-web takes the space bar only for buttons.
@@ -24,7 +27,7 @@ export function Touchable({ onPress, style, role = 'button', ...props }: Touchab
   return (
     <Pressable
       {...{ ...props, role, onKeyDown }}
-      onPress={() => onPress()}
+      onPress={({ nativeEvent }) => (repeats || !isSecondTap(nativeEvent)) && onPress()}
       style={({ pressed }) => [
         styles.eased,
         style,

@@ -2,7 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { MoodLabel } from '../../components/domain/Mood';
 import { GoneScreen } from '../../components/domain/DeadEnds';
 import { Button } from '../../components/ui/Button';
-import { DoubleTapGuard } from '../../components/ui/DoubleTapGuard';
 import { Column } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { useStores } from '../../contexts/stores';
@@ -22,16 +21,14 @@ export function Finished({ entryId, prompts }: { entryId: string; prompts: Promp
       title="In your words"
       subtitle={entry.title ?? undefined}
       footer={
-        <DoubleTapGuard subject={entryId}>
-          <Column gap="sm">
-            <Button label="Back to Today" size="large" onPress={returnToToday} />
-            <Button
-              label="Open in journal"
-              kind="text"
-              onPress={() => navigation.dispatch(StackActions.replace('Entry', { id: entryId }))}
-            />
-          </Column>
-        </DoubleTapGuard>
+        <Column gap="sm">
+          <Button label="Back to Today" size="large" onPress={returnToToday} />
+          <Button
+            label="Open in journal"
+            kind="text"
+            onPress={() => navigation.dispatch(StackActions.replace('Entry', { id: entryId }))}
+          />
+        </Column>
       }
     >
       {entry.mood && <MoodLabel mood={entry.mood} />}

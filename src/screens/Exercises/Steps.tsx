@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { Button } from '../../components/ui/Button';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
-import { DoubleTapGuard } from '../../components/ui/DoubleTapGuard';
 import { Column, Row } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { useStores } from '../../contexts/stores';
@@ -68,24 +67,22 @@ export function Steps({ open, onFinished }: Props) {
       closes
       scrollRef={scroll}
       actions={
-        <DoubleTapGuard subject={at}>
-          {breathing ? (
-            <Button label="Skip" kind="text" size="small" onPress={() => moveBy(1)} />
-          ) : (
-            (at > 0 || hasAnswers(sitting)) && (
-              <Button
-                label="Discard answers"
-                icon="trash-outline"
-                iconOnly
-                kind="text"
-                onPress={() => setDiscarding(true)}
-              />
-            )
-          )}
-        </DoubleTapGuard>
+        breathing ? (
+          <Button label="Skip" kind="text" size="small" onPress={() => moveBy(1)} />
+        ) : (
+          (at > 0 || hasAnswers(sitting)) && (
+            <Button
+              label="Discard answers"
+              icon="trash-outline"
+              iconOnly
+              kind="text"
+              onPress={() => setDiscarding(true)}
+            />
+          )
+        )
       }
       footer={
-        <DoubleTapGuard subject={at}>
+        <>
           <Row gap="md">
             {at > 0 && (
               <Button
@@ -100,7 +97,7 @@ export function Steps({ open, onFinished }: Props) {
               {breathing ? <SessionButton session={breath} /> : <Button size="large" {...onward} />}
             </Column>
           </Row>
-        </DoubleTapGuard>
+        </>
       }
     >
       {step.kind !== 'intro' && <StepProgress sitting={sitting} />}

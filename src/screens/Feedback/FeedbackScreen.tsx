@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { GoneScreen } from '../../components/domain/DeadEnds';
 import { Button } from '../../components/ui/Button';
-import { DoubleTapGuard } from '../../components/ui/DoubleTapGuard';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { WaitingScreen } from '../../components/ui/WaitingScreen';
@@ -21,14 +20,12 @@ function Thanks({ sent }: { sent: boolean }) {
   return (
     <Screen
       footer={
-        <DoubleTapGuard subject="thanks">
-          <Button
-            label="Done"
-            size="large"
-            kind={needsSignIn ? 'outlined' : 'filled'}
-            onPress={useGoBack()}
-          />
-        </DoubleTapGuard>
+        <Button
+          label="Done"
+          size="large"
+          kind={needsSignIn ? 'outlined' : 'filled'}
+          onPress={useGoBack()}
+        />
       }
     >
       <EmptyState

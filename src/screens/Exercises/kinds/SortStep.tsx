@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
-import { DoubleTapGuard } from '../../../components/ui/DoubleTapGuard';
 import { Column, Row } from '../../../components/ui/Layout';
 import { RowGroup } from '../../../components/ui/ListRow';
 import { Section } from '../../../components/ui/Section';
@@ -29,7 +28,7 @@ export function SortStep({ items, onChange }: Props) {
     return <Banner message="There is nothing to sort yet. Go back a step to list a worry." />;
 
   return (
-    <DoubleTapGuard subject={unsorted.length} style={styles.piles}>
+    <View style={styles.piles}>
       {next && (
         <Card style={styles.card}>
           <Column gap="sm" role="status">
@@ -68,7 +67,7 @@ export function SortStep({ items, onChange }: Props) {
           )
         );
       })}
-    </DoubleTapGuard>
+    </View>
   );
 }
 

@@ -16,6 +16,7 @@ export function Appearance() {
   useAnnouncement(current);
 
   const stepTo = (size: number) => ({
+    repeats: true,
     disabled: !profileSchema.shape.readerFontSize.safeParse(size).success,
     onPress: () => changeProfile({ readerFontSize: size }),
   });

@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
-import { DoubleTapGuard } from '../../../components/ui/DoubleTapGuard';
 import { Column } from '../../../components/ui/Layout';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
@@ -50,7 +49,7 @@ export function HighlightSheet({ book, block, highlights, onClose }: Props) {
       {choosing ? (
         <SentencePicker paragraph={block.text} onSave={save.run} />
       ) : (
-        <DoubleTapGuard subject={saved.length} style={styles.saved}>
+        <View style={styles.saved}>
           {saved.map((quote) => (
             <Card key={quote.id}>
               <Column gap="lg">
@@ -69,7 +68,7 @@ export function HighlightSheet({ book, block, highlights, onClose }: Props) {
               onPress={() => setChoosing(true)}
             />
           )}
-        </DoubleTapGuard>
+        </View>
       )}
     </Sheet>
   );
