@@ -1,5 +1,4 @@
 import { z } from 'zod/v3';
-
 import { ACTIVITY_LOG_LIMIT, activityEntrySchema } from './activity';
 import { isWithin } from './length';
 

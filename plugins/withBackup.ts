@@ -1,5 +1,3 @@
-import { mkdir, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import {
   AndroidConfig,
   CodeGenerator,
@@ -10,6 +8,8 @@ import {
   withPlugins,
   type ConfigPlugin,
 } from 'expo/config-plugins';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 
 // Once anything is included, Android leaves out all else: the token, downloads, exports and caches.
 const ONLY_THE_DATABASE = ['RKStorage', 'RKStorage-journal', 'RKStorage-wal']

@@ -1,6 +1,6 @@
+import { IOSConfig, withXcodeProject, type ConfigPlugin } from 'expo/config-plugins';
 import { copyFile, readFile, writeFile } from 'node:fs/promises';
 import { basename, join, resolve } from 'node:path';
-import { IOSConfig, withXcodeProject, type ConfigPlugin } from 'expo/config-plugins';
 
 const TARGET = 'ExpoWidgetsTarget';
 

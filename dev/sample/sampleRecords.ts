@@ -1,3 +1,4 @@
+import quotes from '../../src/data/quotes.json';
 import { addDays, dayOf, type Day } from '../../src/rules/days';
 import { newEntry } from '../../src/rules/records/entry';
 import { newGoal, newTask } from '../../src/rules/records/goal';
@@ -5,7 +6,6 @@ import { newHabit } from '../../src/rules/records/habit';
 import { PROFILE_DEFAULTS, type Profile } from '../../src/rules/records/profile';
 import { isScheduled } from '../../src/rules/schedule';
 import type { RecordLists } from '../../src/stores/records';
-import quotes from '../../src/data/quotes.json';
 import { GOALS, HABITS, SENTENCES, TAGS, TASKS, TITLES } from './phrases';
 
 export const TEN_YEARS = 3650;

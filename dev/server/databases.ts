@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
-
 import { Client, DatabaseError, escapeIdentifier, type QueryResultRow } from 'pg';
 
 const NO_SUCH_DATABASE = '3D000';

@@ -1,6 +1,5 @@
 import { Router } from 'express';
 import { z } from 'zod/v3';
-
 import { requestCodeBodySchema } from '../../contract/api';
 import { requireAccount } from '../../server/src/auth/sessions';
 import type { Database } from '../../server/src/database/database';

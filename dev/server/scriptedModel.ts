@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { IncomingHttpHeaders, IncomingMessage, ServerResponse } from 'node:http';
 import { json } from 'node:stream/consumers';
-
 import * as z from 'zod';
-
 import { listen } from '../../server/src/http/listen';
 import type { Service } from '../../server/src/runService';
 import { LOOPBACK } from './loopback';

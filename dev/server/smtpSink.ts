@@ -1,9 +1,7 @@
+import { simpleParser } from 'mailparser';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-
-import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-
 import { CODE_LENGTH } from '../../contract/api';
 import type { Service } from '../../server/src/runService';
 import { LOOPBACK } from './loopback';

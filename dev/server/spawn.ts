@@ -1,7 +1,6 @@
 // Only Node's own modules are loaded here, so any test runner's loader can import this file.
 import { fork } from 'node:child_process';
 import path from 'node:path';
-
 import type { Environment } from '../../server/src/settings';
 import { LOOPBACK } from './loopback';
 

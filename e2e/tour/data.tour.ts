@@ -1,7 +1,7 @@
 import { sampleProfile } from '../../dev/sample/sampleRecords';
+import { derivedId } from '../../src/rules/transfer/derivedId';
 import { exportOf } from '../../test/exportOf';
 import { DAY_ONE_ENTRY, DAYLIO, daylioOf, dayOneOf, LOOP_FILES, zipOf } from '../../test/otherApps';
-import { derivedId } from '../../src/rules/transfer/derivedId';
 import { FULL, tour, WEEK } from '../support/tour';
 import { chooseFile, downloadExport } from '../support/transfer';
 

@@ -1,7 +1,6 @@
 // Writes the crisis rule's model from test/crisis/training, and prints its cross-validation.
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-
 import { share, trainingBatches } from '../../test/crisis/messages';
 import { thresholdFor, train, type Verdict } from './training';
 

@@ -1,5 +1,4 @@
 import type { RequestHandler } from 'express';
-
 import { findAccount, readTokenHash } from './auth/sessions';
 import { ApiError } from './http/apiError';
 import type { Services } from './services';

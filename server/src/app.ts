@@ -1,7 +1,6 @@
 import cors from 'cors';
 import express, { type Express, type Router } from 'express';
 import helmet from 'helmet';
-
 import { deleteAccount } from './account';
 import { requestCode, signOut, verifyCode } from './auth/handlers';
 import { chat } from './chat/handler';

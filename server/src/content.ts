@@ -1,8 +1,7 @@
+import express, { Router } from 'express';
 import { createHash } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
-import express, { Router } from 'express';
-
 import { PACK_FILE, PACK_LIMITS, packSchema, type Pack } from '../../contract/content/pack';
 import { ApiError } from './http/apiError';
 

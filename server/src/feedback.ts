@@ -1,5 +1,4 @@
 import type { RequestHandler } from 'express';
-
 import { FEEDBACK_PER_DAY, feedbackBodySchema } from '../../contract/api';
 import { requireAccount } from './auth/sessions';
 import { ApiError } from './http/apiError';

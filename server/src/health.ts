@@ -1,5 +1,4 @@
 import type { RequestHandler } from 'express';
-
 import { ApiError } from './http/apiError';
 import type { Services } from './services';
 

@@ -1,6 +1,5 @@
 import type { Router } from 'express';
 import type { Logger } from 'pino';
-
 import { createApp } from './app';
 import { createCodeLimits } from './auth/codeLimits';
 import { createCodeMailer } from './auth/codeMailer';

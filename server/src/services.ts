@@ -1,5 +1,4 @@
 import type { Logger } from 'pino';
-
 import type { CodeLimits } from './auth/codeLimits';
 import type { MailCode } from './auth/codeMailer';
 import type { AskCompanion } from './chat/companion';

@@ -1,7 +1,6 @@
+import express from 'express';
 import { statSync } from 'node:fs';
 import path from 'node:path';
-
-import express from 'express';
 import addressparser from 'nodemailer/lib/addressparser';
 import * as z from 'zod';
 

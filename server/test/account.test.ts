@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-
 import { hashToken } from '../src/hashes';
 import { assertError, inParallel, newEmail } from './support/api';
 import type { Surroundings } from './support/surroundings';

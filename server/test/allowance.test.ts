@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { describe, it, type TestContext } from 'node:test';
-
 import { nextMidnight } from '../src/chat/midnight';
 import {
   assertError,

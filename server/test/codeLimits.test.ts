@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-
 import { clientNetwork } from '../src/auth/clientNetwork';
 import { assertError, inParallel, newEmail, retryAfterHours } from './support/api';
 import { everyRow } from './support/tables';

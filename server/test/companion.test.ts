@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { describe, it } from 'node:test';
-
 import type { Script } from '../../dev/server/scriptedModel';
 import { COMPANION_INSTRUCTIONS, RISK_MARK } from '../src/chat/instructions';
 import { assertError, assertReply, inParallel, newChat } from './support/api';

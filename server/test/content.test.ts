@@ -3,7 +3,6 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { describe, it, type TestContext } from 'node:test';
-
 import { PACK_LIMITS } from '../../contract/content/pack';
 import { filesOf } from '../../contract/content/scene';
 import { sealPack } from '../../scripts/pack/seal';

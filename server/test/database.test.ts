@@ -1,8 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-
 import { Client } from 'pg';
-
 import { administer } from '../../dev/server/databases';
 import { assertError, assertReply, newEmail } from './support/api';
 import { everyRow } from './support/tables';

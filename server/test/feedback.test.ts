@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-
 import { ACTIVITY_LOG_LIMIT, CRASH_FRAME_LIMIT } from '../../contract/activity';
 import { FEEDBACK_PER_DAY } from '../../contract/api';
 import { assertError, inParallel, newFeedback, retryAfterHours } from './support/api';

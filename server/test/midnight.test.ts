@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-
 import { nextMidnight } from '../src/chat/midnight';
 
 const CASES = [

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-
 import { assertError, assertReply, newChat, newFeedback } from './support/api';
 import { everyRow } from './support/tables';
 import { prepareServers } from './support/testServer';

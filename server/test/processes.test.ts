@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
-
 import { siblingUrl } from '../../dev/server/databases';
 import { spawnProgram, spawnServer, type ServerProcess } from '../../dev/server/spawn';
 import {

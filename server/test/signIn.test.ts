@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-
 import { startSmtpSink } from '../../dev/server/smtpSink';
 import { generateCode } from '../src/auth/codes';
 import { assertError, inParallel, newChat, newEmail, wrongCode } from './support/api';

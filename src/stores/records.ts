@@ -1,8 +1,8 @@
 import { monthOf, yearOf, type Day } from '../rules/days';
+import { chatMessageSchema } from '../rules/records/chat';
 import { entrySchema } from '../rules/records/entry';
 import { goalSchema, taskSchema } from '../rules/records/goal';
 import { checkKey, checkSchema, habitSchema } from '../rules/records/habit';
-import { chatMessageSchema } from '../rules/records/chat';
 import { ownPatternSchema, practiceLogSchema } from '../rules/records/practice';
 import { profileSchema } from '../rules/records/profile';
 import { readingPositionSchema, savedQuoteSchema } from '../rules/records/reading';

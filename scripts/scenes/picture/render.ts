@@ -1,6 +1,6 @@
+import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { chromium } from '@playwright/test';
 import { ModuleKind, ScriptTarget, transpile } from 'typescript';
 import { launchOptions } from '../../chromium';
 import type * as Easel from './easel';

@@ -1,5 +1,4 @@
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-
 import type { Database } from '../database/database';
 import type { KeyedHash } from '../hashes';
 import { ApiError } from '../http/apiError';

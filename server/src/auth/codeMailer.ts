@@ -1,5 +1,4 @@
 import { createTransport } from 'nodemailer';
-
 import { CODE_LIFETIME_MINUTES } from '../../../contract/api';
 import type { Settings } from '../settings';
 

@@ -1,5 +1,4 @@
 import { randomBytes, randomInt } from 'node:crypto';
-
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES, type VerifyBody } from '../../../contract/api';
 import { hashToken } from '../hashes';
 import type { Services } from '../services';

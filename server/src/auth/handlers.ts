@@ -1,5 +1,4 @@
 import type { RequestHandler } from 'express';
-
 import { requestCodeBodySchema, verifyBodySchema, type VerifyAnswer } from '../../../contract/api';
 import { ApiError } from '../http/apiError';
 import { parseInput } from '../http/body';

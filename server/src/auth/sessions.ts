@@ -1,5 +1,4 @@
 import type { Request } from 'express';
-
 import type { Database } from '../database/database';
 import { hashToken } from '../hashes';
 import { ApiError } from '../http/apiError';

@@ -1,5 +1,4 @@
 import * as z from 'zod';
-
 import { CHAT_TEXT_LIMIT, type ChatAnswer, type ChatTurn } from '../../../contract/api';
 import { ApiError } from '../http/apiError';
 import type { Settings } from '../settings';

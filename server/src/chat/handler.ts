@@ -1,5 +1,4 @@
 import type { RequestHandler } from 'express';
-
 import { chatBodySchema, type ChatAnswer, type ChatBody } from '../../../contract/api';
 import { readTokenHash } from '../auth/sessions';
 import { parseInput } from '../http/body';

@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import http, { type IncomingMessage } from 'node:http';
 import https from 'node:https';
 import { urlToHttpOptions } from 'node:url';
-
 import type { Settings } from '../settings';
 
 type Complete = (request: object, signal: AbortSignal) => Promise<unknown>;

@@ -1,6 +1,5 @@
 import { DatabaseError, Pool, type QueryConfig, type QueryResult, type QueryResultRow } from 'pg';
 import type { Logger } from 'pino';
-
 import { ApiError } from '../http/apiError';
 
 const POOL_SIZE = 10;

@@ -1,6 +1,5 @@
-import path from 'node:path';
-
 import { runner } from 'node-pg-migrate';
+import path from 'node:path';
 import { Client } from 'pg';
 import type { Logger } from 'pino';
 

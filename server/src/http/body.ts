@@ -1,6 +1,5 @@
 import express from 'express';
 import type { z } from 'zod/v3';
-
 import { ApiError } from './apiError';
 
 /** Room for the longest valid chat, even with every character written as an escape. */

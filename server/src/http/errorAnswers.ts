@@ -1,6 +1,5 @@
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import * as z from 'zod';
-
 import type { ErrorAnswer } from '../../../contract/api';
 import { ApiError } from './apiError';
 

@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
-
 import type { Service } from '../runService';
 
 /** Longer than the model's deadline, so that only a stalled client is ever cut off. */

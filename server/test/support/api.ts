@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-
 import { chatAnswerSchema, errorAnswerSchema, type ErrorCode } from '../../../contract/api';
 
 export interface Answer {

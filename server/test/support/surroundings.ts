@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-
 import { verifyAnswerSchema } from '../../../contract/api';
 import { createTemporaryDatabase, queryOnce } from '../../../dev/server/databases';
 import { replyFromScript, type ModelCall, type Script } from '../../../dev/server/scriptedModel';

@@ -1,5 +1,4 @@
 import { after, before, beforeEach, type TestContext } from 'node:test';
-
 import { LOOPBACK } from '../../../dev/server/loopback';
 import { createLogger } from '../../src/logger';
 import { startServer, type ServerOptions } from '../../src/server';

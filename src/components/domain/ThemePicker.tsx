@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { Card } from '../ui/Card';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 import { themedStyles } from '../../contexts/theme';
 import { useLargeText } from '../../hooks/useLargeText';
 import { THEMES, type Profile } from '../../rules/records/profile';
 import { palettes, type Palette } from '../../theme/palettes';
 import { radius, space } from '../../theme/tokens';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 function Swatch({ palette: { colors }, tiles }: { palette: Palette; tiles: number }) {
   const styles = useStyles();

@@ -10,8 +10,8 @@ import { momentsRoutes, type MomentsParams } from './moments';
 import { planRoutes, type PlanParams } from './plan';
 import { practiceRoutes, type PracticeParams } from './practice';
 import { privacyRoutes, type PrivacyParams } from './privacy';
-import { settingsRoutes, type SettingsParams } from './settings';
 import type { Routes } from './route';
+import { settingsRoutes, type SettingsParams } from './settings';
 
 type StackParams = ClockParams &
   CompanionParams &

@@ -1,5 +1,5 @@
-import { phraseSet } from './phraseSet';
 import { HINTS } from './phrases/hints';
+import { phraseSet } from './phraseSet';
 import { WORD_CLASSES } from './wordClasses';
 
 /** A message is scored in overlapping windows, so length neither dilutes risk nor adds up noise. */

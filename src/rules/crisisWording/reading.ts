@@ -1,5 +1,4 @@
 import { fold, normalise } from './normalise';
-import { phraseSet, wordsIn } from './phraseSet';
 import { DANGER } from './phrases/danger';
 import { DENIALS, HARMLESS } from './phrases/harmless';
 import { HINTS } from './phrases/hints';
@@ -9,6 +8,7 @@ import { METHODS } from './phrases/methods';
 import { SELF_HARM } from './phrases/selfHarm';
 import { STOIC_DRESS } from './phrases/stoic';
 import { SUICIDE } from './phrases/suicide';
+import { phraseSet, wordsIn } from './phraseSet';
 import { speller } from './spelling';
 import { WORD_CLASSES } from './wordClasses';
 

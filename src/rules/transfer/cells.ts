@@ -1,6 +1,6 @@
 import type { Day } from '../days';
-import { readInstant, readTime } from './dates';
 import { parseJson } from '../json';
+import { readInstant, readTime } from './dates';
 import { writeJson } from './json';
 
 export interface CellReader<T> {

@@ -3,8 +3,8 @@ import { unpack, type RawFile } from './archive';
 import type { Incoming, Reading } from './incoming';
 import { splitLongEntries } from './longEntries';
 import { stretch } from './pace';
-import { readDayOne } from './sources/dayOne';
 import { readDaylio } from './sources/daylio';
+import { readDayOne } from './sources/dayOne';
 import { readExport, readLooseTables } from './sources/hodie';
 import { readLoop } from './sources/loop';
 

@@ -3,6 +3,7 @@ import { Keyboard, View, type TextInput } from 'react-native';
 import { CHAT_TEXT_LIMIT } from '../../../contract/api';
 import { isWithin } from '../../../contract/length';
 import { Button } from '../../components/ui/Button';
+import { growingInput } from '../../components/ui/growingInput';
 import { Icon } from '../../components/ui/Icon';
 import { Row } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
@@ -14,7 +15,6 @@ import { useSelect } from '../../hooks/useSelect';
 import { showsCrisisWording } from '../../rules/crisis';
 import { formatNumber } from '../../rules/format';
 import { radius } from '../../theme/tokens';
-import { growingInput } from '../../components/ui/growingInput';
 import type { ChatAccess } from './useChatAccess';
 
 const OFFLINE = 'Chat needs a connection.';

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { MoodLabel } from '../../components/domain/Mood';
 import { GoneScreen } from '../../components/domain/DeadEnds';
+import { MoodLabel } from '../../components/domain/Mood';
 import { Button } from '../../components/ui/Button';
 import { Column } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';

@@ -8,7 +8,6 @@ import { isAnswered, withAnswer, type Sitting, type Step } from '../../rules/sit
 import { space } from '../../theme/tokens';
 import { LazyPlayer } from '../Breathe/LazyPlayer';
 import type { BreathSession } from '../Breathe/useBreathSession';
-import { EarlierAnswer } from './Written';
 import { HabitsStep } from './kinds/HabitsStep';
 import { IntroStep } from './kinds/IntroStep';
 import { ListStep } from './kinds/ListStep';
@@ -16,6 +15,7 @@ import { QuoteStep } from './kinds/QuoteStep';
 import { RecallStep } from './kinds/RecallStep';
 import { SortStep } from './kinds/SortStep';
 import type { ChangeSitting } from './useSitting';
+import { EarlierAnswer } from './Written';
 
 interface Props {
   sitting: Sitting;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { DiscardDialog } from '../../components/ui/ConfirmDialog';
+import { growingInput } from '../../components/ui/growingInput';
 import { ListRow, RowGroup } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { SwitchRow } from '../../components/ui/SwitchRow';
@@ -14,7 +15,6 @@ import { feedbackFormSchema, reportOf } from '../../rules/feedback';
 import { formatCount } from '../../rules/format';
 import { selectSignedIn } from '../../stores/account';
 import { queuedIn } from '../../stores/feedback';
-import { growingInput } from '../../components/ui/growingInput';
 import { RatingField } from './RatingField';
 
 export function FeedbackForm({ id, reported }: { id: string; reported?: string }) {

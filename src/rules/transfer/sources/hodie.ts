@@ -3,8 +3,13 @@ import { dayOf, noonOf, type Day } from '../../days';
 import { Refusal } from '../../errors';
 import type { TextFile } from '../archive';
 import { createIdSeries } from '../derivedId';
-import { EXPORT_VERSION, MANIFEST, manifestSchema, TABLES } from '../exportFormat';
-import type { TableFormat } from '../exportFormat';
+import {
+  EXPORT_VERSION,
+  MANIFEST,
+  manifestSchema,
+  TABLES,
+  type TableFormat,
+} from '../exportFormat';
 import { noteOn, validated, type Reading, type Source } from '../incoming';
 import { readJson } from '../json';
 import { keyOf, type AnyRecord, type Lists } from '../lists';

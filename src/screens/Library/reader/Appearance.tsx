@@ -1,3 +1,4 @@
+import { ThemePicker } from '../../../components/domain/ThemePicker';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Column, Row } from '../../../components/ui/Layout';
@@ -5,7 +6,6 @@ import { Text } from '../../../components/ui/Text';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useChangeProfile, useProfile } from '../../../hooks/useProfile';
 import { profileSchema } from '../../../rules/records/profile';
-import { ThemePicker } from '../../../components/domain/ThemePicker';
 
 const STEP = 2;
 
