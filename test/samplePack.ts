@@ -8,7 +8,7 @@ export const PACK_QUOTE = {
   passage: { bookId: 'on-anger', reference: '2.29' },
 };
 
-export const PACK_BOOK = {
+const PACK_BOOK = {
   id: 'on-anger',
   premium: false,
   title: 'On Anger',

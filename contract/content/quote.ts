@@ -13,5 +13,4 @@ export const quoteSchema = z.object({
   passage: z.nullable(passageSchema),
 });
 
-export type Passage = z.infer<typeof passageSchema>;
 export type Quote = z.infer<typeof quoteSchema>;

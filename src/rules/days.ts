@@ -26,7 +26,7 @@ export const noonOf = (day: Day) => new Date(`${day}T12:00:00`);
 /** Numbers the days on the UTC calendar, where every day is equally long. */
 export const dayNumber = (day: Day) => Date.parse(day) / UTC_DAY_MS;
 
-export function dayFromNumber(number: number): Day {
+function dayFromNumber(number: number): Day {
   const date = new Date(number * UTC_DAY_MS);
   return spell(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
 }
@@ -48,7 +48,7 @@ export const monthOf = (day: Day) => day.slice(0, 7);
 
 export const startOfMonth = (day: Day) => `${monthOf(day)}-01` as Day;
 
-export const startOfYear = (day: Day) => `${yearOf(day)}-01-01` as Day;
+const startOfYear = (day: Day) => `${yearOf(day)}-01-01` as Day;
 
 export const startOfWeek = (day: Day, firstWeekday: number) =>
   addDays(day, -((weekdayOf(day) - firstWeekday + 7) % 7));

@@ -54,5 +54,3 @@ export function createFeedback(core: Core, account: Account) {
     watch: () => stopAll(errand.watch(), account.subscribe(errand.run)),
   };
 }
-
-export type Feedback = ReturnType<typeof createFeedback>;

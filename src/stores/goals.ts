@@ -43,5 +43,3 @@ export function createGoals({ records: { goals, tasks }, activity }: Core) {
     },
   };
 }
-
-export type Goals = ReturnType<typeof createGoals>;

@@ -87,5 +87,3 @@ export function createJournal({ services, database, records, calendar, activity 
 
   return { stays, daysLeft, watch };
 }
-
-export type Journal = ReturnType<typeof createJournal>;

@@ -105,5 +105,3 @@ export function createReminderSync(core: Core, habits: Habits) {
     },
   };
 }
-
-export type ReminderSync = ReturnType<typeof createReminderSync>;

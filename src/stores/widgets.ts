@@ -45,5 +45,3 @@ export function createWidgetSync(
       }),
   };
 }
-
-export type WidgetSync = ReturnType<typeof createWidgetSync>;

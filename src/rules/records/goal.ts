@@ -3,8 +3,8 @@ import { daySchema } from '../days';
 import { instantSchema } from '../time';
 import { idSchema, requiredText } from './fields';
 
-export const GOAL_TITLE_LIMIT = 100;
-export const TASK_TITLE_LIMIT = 200;
+const GOAL_TITLE_LIMIT = 100;
+const TASK_TITLE_LIMIT = 200;
 
 export const goalSchema = z.object({
   id: idSchema,

@@ -1,3 +1,4 @@
+import { isKept } from '../records/entry';
 import { pack } from './archive';
 import { optionalText } from './cells';
 import { writeHeader, writeLines } from './csv';
@@ -54,7 +55,7 @@ export async function writeExport(
   const habitNames = new Map(lists.habits.map(({ id, name }) => [id, name]));
   const rows = {
     ...lists,
-    entries: lists.entries.filter((entry) => entry.deletedAt === null),
+    entries: lists.entries.filter(isKept),
     checks: lists.checks.map((check) => ({
       habit: habitNames.get(check.habitId) ?? null,
       ...check,

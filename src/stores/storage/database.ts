@@ -7,7 +7,7 @@ import { createCollection, type Collection } from './collection';
 import type { Disk } from './shelf';
 import { createWriter } from './writer';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** The key of the one record in a collection made by `single`. */
 export const ONLY = 'only';
