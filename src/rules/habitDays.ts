@@ -1,6 +1,7 @@
 import { addDays, daysBetween, yearOf, type Day } from './days';
 import type { ByPeriod } from './history';
 import { checkKey, type Habit, type HabitCheck } from './records/habit';
+import { remembered } from './remembered';
 import { isScheduled } from './schedule';
 
 export const RECENT_DAYS = 30;
@@ -32,9 +33,14 @@ export function stateOn({ habit, today, checks }: HabitHistory, day: Day): DaySt
 
 export const isTicked = (state: DayState | undefined) => state === 'done' || state === 'extra';
 
+// Every habit asks for the same few spans, at every tick.
+const spans = new Map<string, Day[]>();
+
 /** Oldest first, with both ends. */
 export function statesBetween(history: HabitHistory, from: Day, to: Day): DayState[] | Unread {
-  const days = Array.from({ length: daysBetween(from, to) + 1 }, (_, at) => addDays(from, at));
+  const days = remembered(spans, `${from} ${to}`, () =>
+    Array.from({ length: daysBetween(from, to) + 1 }, (_, at) => addDays(from, at)),
+  );
   const unread = days.map(yearOf).find((year) => !history.checks.isLoaded(year));
   return unread ? new Unread(unread) : days.map((day) => stateOn(history, day));
 }

@@ -41,8 +41,9 @@ export const chunkKey = (name: string, period: string, part: string | number) =>
 /** A collection's storage keys by period. */
 export function findChunkKeys(name: string, storedKeys: readonly string[]): Map<string, string[]> {
   const byPeriod = new Map<string, string[]>();
+  const prefix = `${KEY_PREFIX}${name}/`;
   for (const key of storedKeys) {
-    if (!key.startsWith(`${KEY_PREFIX}${name}/`)) continue;
+    if (!key.startsWith(prefix)) continue;
     const period = key.split('/')[2] ?? WHOLE;
     byPeriod.set(period, [...(byPeriod.get(period) ?? []), key]);
   }
