@@ -1,4 +1,4 @@
-import type { Entry } from '../records/entry';
+import { isKept, type Entry } from '../records/entry';
 import { preview } from '../text';
 import { derivedId } from './derivedId';
 
@@ -35,8 +35,8 @@ export function findConflicts(
     const earlier = storedById.get(id) ?? incomingById.get(id);
     if (!earlier && !made.has(id)) return id;
     // The file keeps its own text, but one that is overwritten here would be gone for good.
-    const isKept = earlier?.deletedAt === null && readSame(earlier, loser);
-    return isOverwritten && !isKept ? derivedId('copy', id, loser.updatedAt) : undefined;
+    const stillCopied = earlier && isKept(earlier) && readSame(earlier, loser);
+    return isOverwritten && !stillCopied ? derivedId('copy', id, loser.updatedAt) : undefined;
   }
 
   return incoming.flatMap((inFile) => {
@@ -44,7 +44,7 @@ export function findConflicts(
     if (!here || readSame(here, inFile)) return [];
     const fileWins = inFile.updatedAt > here.updatedAt;
     const [winner, loser] = fileWins ? [inFile, here] : [here, inFile];
-    const worthKeeping = winner.deletedAt === null && (loser.title || loser.body);
+    const worthKeeping = isKept(winner) && (loser.title || loser.body);
     const id = worthKeeping && idForCopy(loser, fileWins);
     if (!id) return [];
     const tags = [...new Set([...loser.tags, COPY_TAG])];

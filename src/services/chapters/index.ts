@@ -6,7 +6,7 @@ import { readChapterFile } from './files';
 import { parseChapter } from './markdown';
 
 /** Loads once for each key. A failure is forgotten, so that it can be tried again. */
-function remembered<Key extends object, Value>(load: (key: Key) => Promise<Value>) {
+function loadedOnce<Key extends object, Value>(load: (key: Key) => Promise<Value>) {
   const known = new WeakMap<Key, Promise<Value>>();
   return (key: Key) => {
     const loading =
@@ -20,7 +20,7 @@ function remembered<Key extends object, Value>(load: (key: Key) => Promise<Value
   };
 }
 
-export const loadChapter = remembered(async (chapter: Chapter): Promise<readonly Block[]> => {
+export const loadChapter = loadedOnce(async (chapter: Chapter): Promise<readonly Block[]> => {
   const body = 'body' in chapter ? chapter.body : await readChapterFile(chapter.file);
   return parseChapter(body, chapter.title);
 });
@@ -32,7 +32,7 @@ async function loadBlocks(chapters: readonly Chapter[]) {
   return (await Promise.all(loaded)).flat();
 }
 
-const indexBook = remembered(async (book: Book) =>
+const indexBook = loadedOnce(async (book: Book) =>
   (await loadBlocks(book.chapters)).map(({ chapter, block }) => searchable(book, chapter, block)),
 );
 
