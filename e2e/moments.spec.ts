@@ -8,6 +8,7 @@ import {
   followSounds,
   mediaState,
   openScene,
+  untilCounting,
   untilPlaying,
 } from './support/scenes';
 
@@ -71,6 +72,7 @@ test('the timer fades the sound, ends the scene and leaves a memento', async ({ 
   await app.button('Play').press('Enter');
   await expect(app.text('5 min left')).toBeVisible();
   await expectMedia(page, 'video').toMatchObject({ paused: false });
+  await untilCounting(page);
 
   await page.clock.fastForward('04:45');
   await expect(app.text('Fading out')).toBeVisible();
@@ -90,7 +92,7 @@ test('the timer fades the sound, ends the scene and leaves a memento', async ({ 
 test('closing releases the players and logs only the time played', async ({ app, page }) => {
   await app.open('/moments');
   await openScene(page);
-  await untilPlaying(page);
+  await untilCounting(page);
   await page.clock.fastForward('02:40');
   await app.button('Pause').press('Enter');
   await page.clock.fastForward('30:00');
@@ -104,7 +106,7 @@ test('closing releases the players and logs only the time played', async ({ app,
 test('the sound goes on in the background, and its log outlives a kill', async ({ app, page }) => {
   await app.open('/moments');
   await openScene(page);
-  await untilPlaying(page);
+  await untilCounting(page);
   await app.setInFront(false);
   await page.clock.fastForward('39:40');
   await untilStored(page, '"refId":"rain"');

@@ -36,6 +36,7 @@ test('a whole day: morning routine, a habit, a task, evening review, the next mo
   await app.button('Next').click();
   await expect(app.text('Settle in')).toBeVisible();
   await app.button('Start').click();
+  await expect(app.button('Pause')).toBeVisible();
   await page.clock.fastForward(60_000);
   await answer(tools, 'What matters today?', 'Listening to Ada.');
   await answer(tools, 'What may go wrong', 'I may interrupt.', 'Finish');

@@ -1,3 +1,4 @@
+import { BEAT_MS } from '../../src/rules/listening';
 import { expect } from './app';
 
 /** Call before opening the app. expo-audio keeps its elements out of the document. */
@@ -29,6 +30,17 @@ export const expectMedia = (page, kind) => expect.poll(() => mediaState(page, ki
 
 export const untilPlaying = (page, kind = 'audio') =>
   expect.poll(async () => (await mediaState(page, kind))?.currentTime ?? 0).toBeGreaterThan(0);
+
+/** A scene counts time from its sound's first beat, so wait for this before moving the clock. */
+export async function untilCounting(page) {
+  await expectMedia(page, 'audio').toMatchObject({ paused: false });
+  await page.evaluate(async (beatSeconds) => {
+    const audio = globalThis.sceneMedia('audio');
+    const from = audio.currentTime;
+    while (Math.abs(audio.currentTime - from) < beatSeconds)
+      await new Promise((resolve) => audio.addEventListener('timeupdate', resolve, { once: true }));
+  }, BEAT_MS / 1000);
+}
 
 export async function openScene(page, title = 'Rain') {
   await page.getByRole('button', { name: new RegExp(`^${title}`) }).press('Enter');
