@@ -20,6 +20,9 @@ const FAILURES: Record<string, Script> = {
   'sends no choices': ({ response }) => response.writeHead(200, JSON_TYPE).end('{"choices":[]}'),
   'sends broken JSON': ({ response }) => response.writeHead(200, JSON_TYPE).end('{"choices":'),
   'sends a web page': ({ response }) => response.end('<h1>Welcome</h1>'),
+  'sends megabytes': ({ reply }) => reply('a'.repeat(2_000_000)),
+  'hangs up in the body': ({ response }) =>
+    response.writeHead(200, JSON_TYPE).write('{', () => response.destroy()),
 };
 
 const DELAYS: Record<string, Script> = {
@@ -68,6 +71,14 @@ describe('the companion', () => {
     }
   });
 
+  it("signs in with the name and password in the model's address", async (t) => {
+    const { world } = await serve(t);
+    const MODEL_URL = world.environment.MODEL_URL?.replace('//', '//zeno:p%40ss@');
+    const { api, signIn } = await serve(t, { MODEL_URL, MODEL_API_KEY: undefined });
+    assertReply(await api.chat(await signIn()));
+    assert.equal(world.modelCalls[0]?.headers.authorization, `Basic ${btoa('zeno:p@ss')}`);
+  });
+
   it('cuts a long reply between characters', async (t) => {
     const { api, world, signIn } = await serve(t);
     world.scriptNextModelCall(({ reply }) => reply('🌿'.repeat(5000)));
@@ -90,7 +101,7 @@ describe('the companion', () => {
   }
 
   it('cancels the model and gives the message back when the client leaves', async (t) => {
-    const { api, world, signIn } = await serve(t);
+    const { api, world, signIn, log } = await serve(t);
     const token = await signIn();
     const client = new AbortController();
     const held = world.holdNextModelCall();
@@ -100,6 +111,7 @@ describe('the companion', () => {
     client.abort();
     await assert.rejects(answer, { name: 'AbortError' });
     await modelCancelled;
+    assert.match(log(), /"route":"\/chat","responseTime":\d+,"msg":"request aborted"/);
     await until(
       async () => (await world.sql('select from accounts where chats_used = 0')).length > 0,
     );

@@ -1,36 +1,33 @@
-import { once } from 'node:events';
-import http, { type IncomingMessage } from 'node:http';
-import https from 'node:https';
 import { urlToHttpOptions } from 'node:url';
+import { Pool } from 'undici';
 import type { Settings } from '../settings';
+
+/** Far more than any reply within the token limit. */
+const LARGEST_ANSWER_BYTES = 1_000_000;
 
 type Complete = (request: object, signal: AbortSignal) => Promise<unknown>;
 
 /**
- * Posts to the chat-completions endpoint, once. This is node:http because the openai client and
- * the fetch beneath it nearly double the processor time of a chat.
+ * Posts to the chat-completions endpoint, once. This is undici's pool because the openai client and
+ * the fetch beneath it double the processor time of a chat.
  */
 export function createModelClient({ MODEL_URL, MODEL_API_KEY }: Settings): Complete {
   const url = new URL(`${MODEL_URL.replace(/\/$/, '')}/chat/completions`);
-  const transport = url.protocol === 'https:' ? https : http;
-  const { hostname, port, path, auth } = urlToHttpOptions(url);
+  const pool = new Pool(url.origin, { maxResponseSize: LARGEST_ANSWER_BYTES });
+  const path = url.pathname;
+  const { auth } = urlToHttpOptions(url);
   const headers = {
-    'Content-Type': 'application/json',
-    ...(MODEL_API_KEY && { Authorization: `Bearer ${MODEL_API_KEY}` }),
+    'content-type': 'application/json',
+    ...(auth && { authorization: `Basic ${Buffer.from(auth).toString('base64')}` }),
+    ...(MODEL_API_KEY && { authorization: `Bearer ${MODEL_API_KEY}` }),
   };
 
   return async (request, signal) => {
-    const response = await new Promise<IncomingMessage>((resolve, reject) => {
-      transport
-        .request({ method: 'POST', hostname, port, path, auth, headers, signal }, resolve)
-        .on('error', reject)
-        .end(JSON.stringify(request));
-    });
-    let body = '';
-    response.setEncoding('utf8').on('data', (text: string) => (body += text));
-    await once(response, 'end');
+    const body = JSON.stringify(request);
+    const response = await pool.request({ method: 'POST', path, headers, body, signal });
+    if (response.statusCode === 200) return response.body.json();
 
-    if (response.statusCode === 200) return JSON.parse(body);
+    await response.body.dump();
     throw Object.assign(new Error('The model refused the call.'), { status: response.statusCode });
   };
 }

@@ -30,8 +30,8 @@ export const answerNotFound: RequestHandler = () => {
 
 export const answerError: ErrorRequestHandler = (thrown, _request, response, _next) => {
   const error = toApiError(thrown);
-  // pino-http logs this with the request.
-  if (error.status >= 500) response.err = error;
+  // `logRequests` logs this with the request.
+  if (error.status >= 500) response.locals.failure = error;
   if (response.headersSent) {
     // Express's own handler would do this too, but also print the error's message.
     response.destroy();
