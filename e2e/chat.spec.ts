@@ -1,3 +1,4 @@
+import { untilStored } from './support/practice';
 import { conversation, expect, FAILED_REQUESTS, test } from './support/server';
 
 test.use({ expectedConsole: FAILED_REQUESTS });
@@ -95,6 +96,20 @@ test('a message left pending by a kill shows as failed, and can be retried', asy
   await expect(app.text('Not answered')).toBeVisible();
   await app.button('Retry').click();
   await expect.poll(() => storedStatuses(app)).toEqual(['sent', 'sent']);
+});
+
+test('a typed message outlives a kill, and is gone once it is sent', async ({ app, page }) => {
+  await app.open('/chat', { signedIn: true });
+  await app.messageBox.fill('Half a thought');
+  await untilStored(page, 'Half a thought');
+  await app.restart('/chat');
+  await expect(app.messageBox).toHaveValue('Half a thought');
+
+  await app.button('Send').click();
+  await expect.poll(() => storedStatuses(app)).toEqual(['sent', 'sent']);
+  await app.restart('/chat');
+  await expect(app.text('Half a thought')).toBeVisible();
+  await expect(app.messageBox).toHaveValue('');
 });
 
 test('a reply in flight when the conversation is cleared is dropped', async ({ app }) => {

@@ -6,10 +6,12 @@ import type { ChatMessage } from '../rules/records/chat';
 import { instantSchema, nowInstant, stampAfter } from '../rules/time';
 import { ApiError } from '../services/apiError';
 import type { Account } from './account';
+import { createChatDraft } from './chatDraft';
 import { createChatThread } from './chatThread';
 import type { Core } from './core';
 import type { Unstamped } from './storage/collection';
 import type { Subscription } from './subscription';
+import { stopAll } from './watching';
 
 const consentSchema = z.object({ updatedAt: instantSchema });
 
@@ -27,11 +29,10 @@ export function createChat(core: Core, account: Account, subscription: Subscript
   const { database, activity, services } = core;
   const messages = core.records.chat;
   const thread = createChatThread(core);
+  const draft = createChatDraft(core);
   const consent = database.single('chatConsent', consentSchema);
   const allowance = database.single('chatAllowance', allowanceSchema);
   const store = createStore(() => ({
-    /** Typed and not yet sent. It is still there after a visit to another screen. */
-    draft: '',
     /** The message on its way. Any other that is stored as pending was cut off, and has failed. */
     awaitedId: null as string | null,
     lastFailure: null as { id: string; reason: string } | null,
@@ -65,6 +66,7 @@ export function createChat(core: Core, account: Account, subscription: Subscript
     const createdAt = stampAfter(earlier.at(-1)?.createdAt, nowInstant());
     const message = { id, text, createdAt, role: 'user', status: 'pending' } as const;
     await messages.put(message);
+    draft.flush();
 
     const timeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone || 'UTC';
     const body = { id, timeZone, messages: turnsToSend(earlier, text) };
@@ -107,23 +109,25 @@ export function createChat(core: Core, account: Account, subscription: Subscript
   return {
     getState: store.getState,
     subscribe: store.subscribe,
+    draft,
     consent,
     allowance,
     crisisMarks: thread.crisisMarks,
     saveToJournal: thread.saveToJournal,
-    setDraft: (draft: string) => store.setState({ draft }),
 
     /** The caller looks for crisis wording, which keeps that rule out of start-up. */
     send(text: string, { crisis }: { crisis: boolean }) {
       const id = services.newId();
       return oneAtATime(id, async (cleared) => {
-        store.setState({ draft: '' });
+        // The stored draft stays until the message itself has landed.
+        draft.flush();
+        draft.set('');
         try {
           // The mark lands first, so that no kill leaves the message without its card.
           if (crisis) await thread.crisisMarks.put({ id });
           await converse(id, text, cleared);
         } catch (error) {
-          if (!messages.getState().get(id)) store.setState({ draft: text });
+          if (!messages.getState().get(id)) draft.set(text);
           throw error;
         }
       });
@@ -137,7 +141,7 @@ export function createChat(core: Core, account: Account, subscription: Subscript
       return thread.removeAll();
     },
 
-    watch: () => abandon,
+    watch: () => stopAll(draft.watch(), abandon),
   };
 }
 

@@ -9,7 +9,7 @@ import { stopAll, type Stop } from './watching';
 /** Long enough for the reminder or the widget that brought the app back to have been heard. */
 export const RELOAD_DELAY_MS = 800;
 
-const keptSchema = z.object({ link: z.string(), chatDraft: z.string(), updatedAt: instantSchema });
+const keptSchema = z.object({ link: z.string(), updatedAt: instantSchema });
 
 interface Place {
   /** The link that brings back what is on show. Null where it would not bring back everything. */
@@ -36,9 +36,9 @@ export function createZoneChange(core: Core, chat: Chat, appLock: AppLock) {
       // Full storage makes this a long wait, in which the user may move on.
       const stillWanted = () => database.settled().then(() => timer === own);
       const link = (await stillWanted()) && place.link();
-      const { draft, awaitedId } = chat.getState();
-      if (!link || awaitedId || selectCovered(appLock.getState())) return;
-      await kept.put({ link, chatDraft: draft });
+      if (!link || chat.getState().awaitedId || selectCovered(appLock.getState())) return;
+      await kept.put({ link });
+      chat.draft.flush();
       if (!(await stillWanted())) return forget();
       await services.timeZone.reload().catch((error: unknown) => {
         forget();
@@ -64,11 +64,10 @@ export function createZoneChange(core: Core, chat: Chat, appLock: AppLock) {
     );
   }
 
-  /** Restores what was kept over a reload, and gives the link to where the user was, once. */
+  /** Gives the link to where the user was before a reload, once. */
   function resume() {
     const found = kept.getState().get(ONLY);
     if (!found) return null;
-    chat.setDraft(found.chatDraft);
     forget();
     return found.link;
   }

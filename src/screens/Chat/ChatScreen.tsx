@@ -28,7 +28,7 @@ export default function ChatScreen() {
   const input = useRef<TextInput>(null);
 
   function beginWith(words: string) {
-    chat.setDraft(words + chat.getState().draft);
+    chat.draft.set(words + chat.draft.getState());
     input.current?.focus();
   }
 

@@ -29,7 +29,8 @@ export function Composer({
 }) {
   const styles = useStyles();
   const { chat, activity } = useStores();
-  const { draft, awaitedId } = useSelect(chat);
+  const { awaitedId } = useSelect(chat);
+  const draft = useSelect(chat.draft);
   const { setUp, consented, connected, status, remaining } = access;
   const open = setUp && consented && connected;
   const text = draft.trim();
@@ -67,7 +68,7 @@ export function Composer({
             editable={open}
             aria-disabled={!open}
             value={draft}
-            onChange={chat.setDraft}
+            onChange={chat.draft.set}
             error={fits ? undefined : TOO_LONG}
             style={[styles.input, growingInput, !open && styles.closed]}
           />
