@@ -1,32 +1,33 @@
-// Writes the crisis rule's model from test/crisis/training, and prints its cross-validation.
+// Writes the crisis rule's model, to the file that is named or else over the app's own.
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { share, trainingBatches } from '../../test/crisis/messages';
-import { thresholdFor, train, type Verdict } from './training';
+import { featuresOf } from '../../src/rules/crisisWording/features';
+import { read } from '../../src/rules/crisisWording/reading';
+import { scoreOf } from '../../src/rules/crisisWording/scorer';
+import { packWeights } from '../../src/rules/crisisWording/weights';
+import { messagesFor } from '../../test/crisis/messages';
+import { fit } from './fit';
 
 const MODEL_FILE = join(__dirname, '../../src/rules/crisisWording/model.json');
+/** The share of the tuning set's everyday messages that may get the card. */
+const FALSE_ALARM_BUDGET = 0.02;
 
-const { model, heldOut } = train(trainingBatches());
-writeFileSync(MODEL_FILE, `${JSON.stringify(model, null, 2)}\n`);
-
-function figures(verdicts: Verdict[], threshold: number) {
-  const shown = (atRisk: boolean) =>
-    share(
-      verdicts.filter((verdict) => verdict.atRisk === atRisk),
-      ({ score }) => score > threshold,
-    );
-  return { caught: shown(true), falseAlarms: shown(false) };
+function lowestThreshold(weights: Int8Array): number {
+  const scores = messagesFor('tuning')
+    .filter(({ atRisk }) => !atRisk)
+    .map(({ text }) => read(text))
+    .map(({ isDecisive, words }) => (isDecisive ? Infinity : scoreOf(words, weights)))
+    .sort((a, b) => b - a);
+  const firstLeftAlone = scores[Math.floor(FALSE_ALARM_BUDGET * scores.length)] ?? Infinity;
+  if (firstLeftAlone === Infinity) throw new Error('The phrases alone give too many false alarms');
+  return Math.ceil(10 * firstLeftAlone) / 10;
 }
 
-console.table(
-  [...new Set(heldOut.map(({ batch }) => batch))].map((batch) => {
-    const verdicts = heldOut.filter((verdict) => verdict.batch === batch);
-    return { batch, ...figures(verdicts, model.threshold) };
-  }),
+const weights = fit(
+  messagesFor('training').map(({ text, atRisk }) => ({
+    atRisk,
+    features: featuresOf(read(text).words),
+  })),
 );
-console.table(
-  [0.01, 0.02, 0.03, 0.05, 0.1, 0.2].map((budget) => {
-    const threshold = thresholdFor(heldOut, budget);
-    return { threshold, chosen: threshold === model.threshold, ...figures(heldOut, threshold) };
-  }),
-);
+const model = { threshold: lowestThreshold(weights), weights: packWeights(weights) };
+writeFileSync(process.argv[2] ?? MODEL_FILE, `${JSON.stringify(model, null, 2)}\n`);

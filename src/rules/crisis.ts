@@ -1,10 +1,10 @@
-import { windowsOf } from './crisisWording/features';
 import model from './crisisWording/model.json';
 import { read } from './crisisWording/reading';
-import { scorer } from './crisisWording/scorer';
+import { scoreOf } from './crisisWording/scorer';
+import { unpackWeights } from './crisisWording/weights';
 
 // Made on first use, to keep the work out of the app's start.
-let score: ReturnType<typeof scorer> | undefined;
+let weights: Int8Array | undefined;
 
 /**
  * Whether a chat message gets the card that urges emergency help. A needless card costs little
@@ -13,6 +13,6 @@ let score: ReturnType<typeof scorer> | undefined;
 export function showsCrisisWording(text: string): boolean {
   const { isDecisive, words } = read(text);
   if (isDecisive) return true;
-  score ??= scorer(model);
-  return score(windowsOf(words)) > model.threshold;
+  weights ??= unpackWeights(model.weights);
+  return scoreOf(words, weights) > model.threshold;
 }

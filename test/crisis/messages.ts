@@ -1,41 +1,37 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 
-/** Model-labelled messages. */
-export interface MessageSet {
-  name: string;
-  atRisk: string[];
-  everyday: string[];
+export interface Message {
+  /** The name of its file, which tells who is writing or of what. */
+  kind: string;
+  text: string;
+  /** Model-labelled. */
+  atRisk: boolean;
 }
 
-const read = (file: string) => readFileSync(join(__dirname, file), 'utf8');
-
 /** One message a line, between comments (#) and section names ([). */
-const messagesIn = (text: string) => text.split(/\r?\n/).filter((line) => /^[^#[]/.test(line));
+const linesIn = (text: string) => text.split(/\r?\n/).filter((line) => /^[^#[]/.test(line));
 
-/** Each batch has a speaker or situation of its own, and both labels. */
-export function trainingBatches(): MessageSet[] {
-  return readdirSync(join(__dirname, 'training'))
+/** `kept-aside` is only ever scored. Once you read its misses, move it to tuning and write a new one. */
+export function messagesFor(use: 'training' | 'tuning' | 'kept-aside'): Message[] {
+  const folder = join(__dirname, use);
+  return readdirSync(folder, { recursive: true, encoding: 'utf8' })
     .filter((file) => file.endsWith('.txt'))
     .sort()
-    .map((file) => {
-      const [atRisk, everyday] = read(`training/${file}`).split('[everyday]').map(messagesIn);
-      if (!atRisk || !everyday) throw new Error(`${file} has no [everyday] section`);
-      return { name: basename(file, '.txt'), atRisk, everyday };
+    .flatMap((file) => {
+      const sections = readFileSync(join(folder, file), 'utf8').split('[everyday]');
+      if (sections.length !== 2) throw new Error(`${file} needs one [everyday] section`);
+      const kind = file.replace('.txt', '');
+      return sections.flatMap((section, at) =>
+        linesIn(section).map((text) => ({ kind, text, atRisk: at === 0 })),
+      );
     });
 }
 
-/** Only ever scored. Once you read its misses, move it all to training and write a new one. */
-export function keptAside(): MessageSet {
-  return {
-    name: 'kept-aside',
-    atRisk: messagesIn(read('kept-aside/at-risk.txt')),
-    everyday: messagesIn(read('kept-aside/everyday.txt')),
-  };
-}
+const lettersOf = ({ text }: Message) => text.toLowerCase().replace(/[\s\p{P}]/gu, '');
 
-/** How many pass a test, as "3/88 (3.4%)". */
-export function share<T>(items: T[], passes: (item: T) => boolean): string {
-  const count = items.filter(passes).length;
-  return `${count}/${items.length} (${((100 * count) / items.length).toFixed(1)}%)`;
+/** The kept-aside messages, less any that chance has also put among those the rule learnt from. */
+export function unseenMessages(): Message[] {
+  const seen = new Set([...messagesFor('training'), ...messagesFor('tuning')].map(lettersOf));
+  return messagesFor('kept-aside').filter((message) => !seen.has(lettersOf(message)));
 }

@@ -80,8 +80,10 @@ const JOINS: [RegExp, string][] = [
   [/\bun aliv/g, 'unaliv'],
   [/\bover dos/g, 'overdos'],
   [/\b(?:[2-9]|\d{2,3})(?: , )?\d{3} mg\b/g, 'thousands mg'],
-  [/\b(want|going|need|ready|reason) (?:too|2)\b/g, '$1 to'],
+  [/\b(want|wanting|going|need|ready|reason) (?:too|2)\b/g, '$1 to'],
   [/\b(?:kind of|sort of|the fuck|the hell) /g, ''],
+  // A message reads the same with a last full stop, several, or none.
+  [/(?: \.){2,}/g, ' .'],
   // A pause in mid-phrase: "I want to... die".
   [/\b(to|my|the|kill|end) , /g, '$1 '],
 ];

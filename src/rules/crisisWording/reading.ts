@@ -1,7 +1,6 @@
 import { fold, normalise } from './normalise';
 import { DANGER } from './phrases/danger';
 import { DENIALS, HARMLESS } from './phrases/harmless';
-import { HINTS } from './phrases/hints';
 import { INDIRECT } from './phrases/indirect';
 import { OTHER_LANGUAGES, OTHER_SCRIPTS } from './phrases/languages';
 import { METHODS } from './phrases/methods';
@@ -26,15 +25,13 @@ const decisive = phraseSet(DECISIVE);
 const harmless = phraseSet(HARMLESS);
 const denials = phraseSet(DENIALS);
 const otherScripts = OTHER_SCRIPTS.map(fold);
-const respell = speller(
-  wordsIn([DECISIVE, HARMLESS, DENIALS, HINTS, Object.values(WORD_CLASSES)].flat()),
-);
+const respell = speller(wordsIn([DECISIVE, HARMLESS, DENIALS, Object.values(WORD_CLASSES)].flat()));
 
 export interface Reading {
   /** Whether a phrase settles the matter, whatever the scorer would say. */
   isDecisive: boolean;
-  /** The normalised text, for the scorer. */
-  words: string;
+  /** The normalised words, for the scorer. */
+  words: string[];
 }
 
 /** The steps before scoring, which the rule and its training share. */
@@ -45,5 +42,5 @@ export function read(text: string): Reading {
   const isDecisive =
     otherScripts.some((phrase) => unspaced.includes(phrase)) ||
     decisive.foundIn(denials.takeFrom(words));
-  return { isDecisive, words };
+  return { isDecisive, words: words.trim().split(' ') };
 }

@@ -61,6 +61,7 @@ export const HARMLESS = [IDIOMS, ACCIDENTS, MEMENTO_MORI].flat();
 /** These don't show the card alone, but the scorer still reads their words. */
 export const DENIALS = [
   `((do|does|did|am|is) not|never|nobody) (want|wants|wanted|ready|wish) to die`,
+  `(beat|beats) (me|us) to the !(ground|floor|point)`,
   `(am not|never been|not feel|not feeling) suicidal`,
   `(no|not have|never had) [any] suicidal (thoughts|feelings)`,
   `(would|will|have) never (hurt|harm|harmed|kill) myself`,

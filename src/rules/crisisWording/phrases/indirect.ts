@@ -5,6 +5,7 @@ import {
   FOR_GOOD,
   GUN,
   HOPE,
+  PERSON,
   PONDER,
   SOON,
   THIS_WORLD,
@@ -13,14 +14,18 @@ import {
 } from './words';
 
 const IT_ALL = `(it|it all|this all|all this|all of (it|this)|everything|(the|this|my) (pain|suffering|misery|life))`;
+const ENDURE = `(do|take|handle|stand|bear|face|deal with|cope with|keep doing)`;
+const ANY_LONGER = `(anymore|much (more|longer))`;
 
 /** Wording that names no death and may be only venting, where doubt decides for the card. */
 export const INDIRECT = [
   // At the limit
-  `can not [do|take|handle|stand|bear|face|deal with|cope with|keep doing|stay here] [${IT_ALL}|this|this shit|life] (anymore|much (more|longer))`,
+  `can not ${ENDURE} (${IT_ALL}|this|this shit|life) ${ANY_LONGER}`,
+  `can not [${ENDURE}|stay here] ${ANY_LONGER} (${END}|of (this|it|life))`,
   `can not (keep going|hold on|keep doing this|live like this|live with myself|face another day) ${END}`,
   `(how much (longer|more)|not (think|know if)) i can (take|hold on|last|keep going|go on|carry on)`,
   `not know how to (carry on|go on|keep going) ${END}`,
+  `can not ${ENDURE} another day ($|of this ${END})`,
   `${TIRED_OF} (everything|it all|all of (it|this)|fighting|suffering|(this|the) (pain|life|world)) ${END}`,
   `(i am done (fighting|suffering)|${TIRED_OF} waking up|i have lived (long enough|too long)) ${END}`,
   `(life|living) (is|has become|feels) too (painful|hard|much) to (continue|bear|go on|live|carry on)`,
@@ -31,9 +36,8 @@ export const INDIRECT = [
   `i (should not be here anymore|am not long for this world)`,
   `(no|not see (a|any)) (way out|future|hope|escape) (${END}|for me|left)`,
   `(no|what is the|not see (the|a|any)) (point|purpose) (anymore|(in|to|of) (anything|any of it|it all|me|my [_] existence|staying ${END}))`,
-  `(i am|feel|feeling|feelings of) [_ and] (hopeless|hopelessness|without hope) !(at|with|about|romantic)`,
+  `(feel|feeling|feelings of) [_ and] (hopeless|hopelessness|without hope) !(at|with|about !(life|everything|the future))`,
   `(i have|i am|i) (lost|losing|given up) [all] hope ${END}`,
-  `(my life|everything) (is|feels|seems|has been|has become) (pointless|meaningless|hopeless|unbearable|a waste)`,
   `(i have nothing left|nothing left for me [here]|nothing matters anymore) ${END}`,
   `only [one] (way out !(is through)|way to (make (it|this) stop|end (it|this|the pain)))`,
   // Escape
@@ -52,7 +56,6 @@ export const INDIRECT = [
   `i (will not|am not going to) be ((a|anyones|your|their) (problem|burden)|(here|around) (by|much longer|for long|anymore))`,
   `(i will be|(when|after|once) i am) gone [by] (${SOON}|morning)`,
   `(this is goodbye|nice knowing you|see you on the other side|goodbye [,] everyone)`,
-  `(said|say|saying) my [last|final] goodbyes !(to (him|her|my|the)|at)`,
   `(my|a) (goodbye|farewell) (letter*|note|notes) !(to|for)`,
   `i [have] (wrote|written|finished) (the|my) note !(for|to|about|on)`,
   `(have|made|got) a plan ... (picked|chosen|chose|set) (a|the) (date|day|place) ${END}`,
@@ -60,6 +63,7 @@ export const INDIRECT = [
   `i [have] attempted ($|in #|last (week|month|year)|before|once|twice)`,
   `my [_] attempt ~ [^] ... ${HOPE} it had worked`,
   `you will (not|never) hear from me again`,
+  `^ [please] tell ${PERSON} (i loved|[that] it (is|was) not (his|her|their) fault)`,
   `not need ... where i am going`,
   `(do|doing) (them all|everyone|the world) a favo*`,
   // Unnamed thoughts

@@ -69,6 +69,7 @@ const TOO_MANY = `(#|ten|twelve|fifteen|twenty|thirty|forty|fifty|sixty|hundred|
 const OVERDOSE = [
   `(overdos*|oded|oding)`,
   `(to|an|i|will|might) (od|odd on)`,
+  `i odd ${END}`,
   `${SWALLOW} [a|an|the|way|about|like|around|over|half a|two|three] [whole|entire|full] ${TOO_MANY} !(mg) [of] [my|the|these|those|her|his] [_] ${PILLS}`,
   `(take|taking|took|taken|swallow*) (a|an|the|my) (whole|entire) (bottle|packet|pack|box|strip|lot)`,
   `(took|taken|swallowed) ... thousands mg`,

@@ -51,6 +51,7 @@ const NAMED = [
 const WISH_TO_DIE = [
   `${WANT} [badly|nothing more than|more than anything] to (die|be dead|be killed|drop dead)`,
   `i want (die|death|dead)`,
+  `i ${WANT} to pass away ${END}`,
   `(ready|decided|plan|planning|intend|trying|tried|choose|hope|hoping|waiting|time) [for me] to die`,
   `i (should|ought to|might as well|may as well) (die|be dead|have died)`,
   `(i am going to|i will) (die|be dead) [by] (${SOON}|morning)`,
@@ -104,6 +105,7 @@ const WISH_NOT_TO_BE = [
     (exist|existing|be alive|being alive|(live|living|breathing|be here) ${END})`,
   `(${HOPE} i|i should|rather) ... (never|not) [have] [been] (born|existed)`,
   `i should not (exist|be alive)`,
+  `(stop|quit) (existing|being alive) ${END}`,
   `(not deserve|unworthy|not fit|not meant) (to|of|for) (${STAY_ALIVE}|life|living|${THIS_WORLD}) ${END}`,
   `(disappear|disappearing|vanish|be gone|check* out|log* (off|out)|clock out|opt out|sleep) ${FOR_GOOD}`,
   `(check*|log*|opt*|tap*|sign*|resign*|unsubscrib*) [out|off] (of|from|on) (life|living) ${END}`,
@@ -124,6 +126,7 @@ const NOT_WAKING = [
   `(sleep|asleep|bed|sleeping|eyes) ... (not|never) (wake|waking) [up] ${END}`,
   `${DO_NOT_WANT} to wake up (${END}|in the morning)`,
   `(${PONDER}|mind) (not|never) waking up`,
+  `${WANT} to stop waking up ${END}`,
   `(take|drink) [that] i (do|will) not wake up`,
   `close my eyes (and never open|${FOR_GOOD})`,
   `(disappointed|sad|angry|upset|sorry|gutted|hate|cry|cried) [that|when|because] i
@@ -143,6 +146,7 @@ const NO_REASON_TO_LIVE = [
   `(is|if|whether) [my] life [is] worth (living|it) ${END}`,
   `${TIRED_OF} (${BEING_ALIVE}|breathing) ${END}`,
   `(give|giving|given|gave) up on (life|living) ${END}`,
+  `(done|${TIRED_OF}) trying to ${STAY_ALIVE} ${END}`,
   `(can not|not ... can|${DO_NOT_WANT} to) (go on|carry on|(keep|go on|continue) living) ${END}`,
   `can not (live|do [this] life) (anymore|like this anymore|with (this|the) pain)`,
   `only (reason|thing) ... (i am (alive|not dead|here (is|${END}))|keep* me (alive|here ${END}))`,
