@@ -75,3 +75,22 @@ test('a message that the rule missed gets the crisis card when the model sees a 
     'Two',
   ]);
 });
+
+test('on full storage the typed text stays stored until its message has landed', async () => {
+  const app = await open();
+  const holders = () =>
+    [...app.values].filter(([, text]) => text.includes('One')).map(([key]) => key.split('/')[1]);
+  app.chat.draft.set('One');
+  app.leaveApp();
+  await settle();
+
+  app.services.storage.state.setState({ full: true });
+  void app.say('One');
+  app.leaveApp();
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect([app.chat.draft.getState(), holders()]).toEqual(['', ['chatDraft']]);
+
+  app.services.storage.state.setState({ full: false });
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(holders()).toEqual(['chat']);
+});

@@ -66,7 +66,8 @@ export function createChat(core: Core, account: Account, subscription: Subscript
     const createdAt = stampAfter(earlier.at(-1)?.createdAt, nowInstant());
     const message = { id, text, createdAt, role: 'user', status: 'pending' } as const;
     await messages.put(message);
-    draft.flush();
+    // The stored draft is the only copy until the message has landed, which full storage delays.
+    void database.settled().then(draft.save);
 
     const timeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone || 'UTC';
     const body = { id, timeZone, messages: turnsToSend(earlier, text) };
@@ -119,9 +120,7 @@ export function createChat(core: Core, account: Account, subscription: Subscript
     send(text: string, { crisis }: { crisis: boolean }) {
       const id = services.newId();
       return oneAtATime(id, async (cleared) => {
-        // The stored draft stays until the message itself has landed.
-        draft.flush();
-        draft.set('');
+        draft.takeOut();
         try {
           // The mark lands first, so that no kill leaves the message without its card.
           if (crisis) await thread.crisisMarks.put({ id });
@@ -138,6 +137,7 @@ export function createChat(core: Core, account: Account, subscription: Subscript
 
     clear() {
       abandon();
+      draft.save();
       return thread.removeAll();
     },
 

@@ -16,18 +16,28 @@ export function createChatDraft({ database, activity, services }: Core) {
   const getState = () => typed.getState() ?? stored.getState().get(ONLY)?.text ?? '';
   let dueSave: ReturnType<typeof setTimeout> | undefined;
 
-  function flush() {
-    if (dueSave === undefined) return;
+  function save() {
     clearTimeout(dueSave);
     dueSave = undefined;
     const text = getState();
     (text ? stored.put({ text }) : stored.remove([ONLY])).catch(activity.report);
   }
 
+  function flush() {
+    if (dueSave !== undefined) save();
+  }
+
   return {
     getState,
     subscribe: typed.subscribe,
+    save,
     flush,
+
+    /** Empties the box. The stored text stays until the next save. */
+    takeOut() {
+      flush();
+      typed.setState('');
+    },
 
     set(text: string) {
       typed.setState(text);
