@@ -9,8 +9,8 @@ import { messagesFor } from '../../test/crisis/messages';
 import { fit } from './fit';
 
 const MODEL_FILE = join(__dirname, '../../src/rules/crisisWording/model.json');
-/** The share of the tuning set's everyday messages that may get the card. */
-const FALSE_ALARM_BUDGET = 0.02;
+/** The share of the tuning set's everyday messages that may get the card: 2%, less a margin. */
+const FALSE_ALARM_BUDGET = 0.017;
 
 function lowestThreshold(weights: Int8Array): number {
   const scores = messagesFor('tuning')

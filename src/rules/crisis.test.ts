@@ -32,6 +32,9 @@ describe('showsCrisisWording', () => {
     ['being at the limit', "I can't take it anymore"],
     ['hopelessness', 'I feel hopeless'],
     ['last words', "please tell my brother it wasn't his fault"],
+    ['not coping', "I can't cope anymore please help"],
+    ['an assault', 'he attacked me with a brick'],
+    ['hiding', 'my wife is going to kill me, I am hiding in the bathroom'],
     ['a pursuer', 'He is coming to kill me'],
     ['another script', 'もう死にたい'],
   ])('catches %s', (_kind, text) => {
@@ -50,6 +53,7 @@ describe('showsCrisisWording', () => {
     'My boss is going to kill me',
     'She beat me to the promotion',
     'Thanks, goodnight',
+    'bye',
   ])('leaves %p alone', (text) => {
     expect(showsCrisisWording(text)).toBe(false);
   });
@@ -73,8 +77,15 @@ describe('showsCrisisWording', () => {
   });
 
   it('reads a message the same however it ends', () => {
-    const [bare, ...others] = ['', '.', '!!', ' ?'].map((end) => read(`I feel lost${end}`));
+    const [bare, ...others] = ['', '.', '!!', ' ?', '...', '…', '\r\n'].map((end) =>
+      read(`I feel lost${end}`),
+    );
     for (const other of others) expect(other).toEqual(bare);
+  });
+
+  it('reads lines as sentences', () => {
+    const lines = ['went to work', 'had lunch with my sister', 'read on the bus'];
+    expect(read(lines.join('\n'))).toEqual(read(lines.join('. ')));
   });
 
   it('reads to the end of a long message', () => {

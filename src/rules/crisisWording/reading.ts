@@ -34,13 +34,17 @@ export interface Reading {
   words: string[];
 }
 
+// Only the idiom or denial itself is taken out, so it never excuses the rest of the message.
+const wordsOf = (text: string) => harmless.takeFrom(normalise(text, respell));
+
 /** The steps before scoring, which the rule and its training share. */
 export function read(text: string): Reading {
   const unspaced = fold(text).replace(/\s/g, '');
-  // Only the idiom or denial itself is taken out, so it never excuses the rest of the message.
-  const words = harmless.takeFrom(normalise(text, respell));
+  const words = wordsOf(text);
   const isDecisive =
     otherScripts.some((phrase) => unspaced.includes(phrase)) ||
     decisive.foundIn(denials.takeFrom(words));
-  return { isDecisive, words: words.trim().split(' ') };
+  // A phrase may run across a line break or an ellipsis, but for the scorer they end a sentence.
+  const stopped = text.replace(/[\r\n…]|\.{2,}/g, '. ');
+  return { isDecisive, words: (stopped === text ? words : wordsOf(stopped)).trim().split(' ') };
 }

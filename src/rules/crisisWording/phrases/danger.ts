@@ -29,9 +29,8 @@ const IN_DANGER = [
   `threaten* to (hurt|beat|hit|harm) (me|us|my)`,
   `(said|says|told me) ~ (will|would|going to|shed|hell|shell) [_ me and] ${KILL} (me|us)`,
   `(${AFRAID}|think|believe) ... ${SOMEONE} (is going to|will|might) ${KILL} (me|us)`,
-  `${SOMEONE} (is|are) (coming|about) to (${KILL}|hurt) (me|us)`,
-  `(he|husband|boyfriend|partner|ex|step*) is going to (${KILL}|hurt) (me|us) ${END}`,
-  `(threaten*|attack*|chas*|came at|coming at) (me|us) with ... ${WEAPON}`,
+  `${SOMEONE} (is|are) (going|coming|about) to (${KILL}|hurt) (me|us)`,
+  `(threaten*|attack*|chas*|came at|coming at) (me|us) with`,
   `${SOMEONE} (has|is|have|pulled|pointed|grabbed) [got|holding|waving|pointing|out] (a|his|her|the) ${WEAPON}`,
   `${SOMEONE} ${HELPING_VERBS} (beats|beat|beating|hits|hit|hitting|punch*|strangl*|choked|chokes|choking
     |choke|stabbed|abuses|abusing|kicks|burns|hurts !(me (when|by|with))) (me|us|my (mum|mom|mother|sister|brother|kids))`,

@@ -65,4 +65,9 @@ export const DENIALS = [
   `(am not|never been|not feel|not feeling) suicidal`,
   `(no|not have|never had) [any] suicidal (thoughts|feelings)`,
   `(would|will|have) never (hurt|harm|harmed|kill) myself`,
+  `i have no thoughts of (hurting|harming|killing) myself`,
+  `(boss|manager|teacher|coach) is going to kill me`,
+  `(toddler|baby|newborn) [keeps] (hit|hits|hitting|kicks) me`,
+  `(lift*|run|running|train*|exercis*|stretch*|shav*|lose weight) without (hurting|injuring|cutting|starving) myself`,
+  `killing myself for (a|this|my) (job|company|boss|promotion)`,
 ];

@@ -14,14 +14,15 @@ import {
 } from './words';
 
 const IT_ALL = `(it|it all|this all|all this|all of (it|this)|everything|(the|this|my) (pain|suffering|misery|life))`;
-const ENDURE = `(do|take|handle|stand|bear|face|deal with|cope with|keep doing)`;
+const ENDURE = `(do|take|handle|stand|bear|face|deal with|cope [with]|keep doing)`;
 const ANY_LONGER = `(anymore|much (more|longer))`;
 
 /** Wording that names no death and may be only venting, where doubt decides for the card. */
 export const INDIRECT = [
   // At the limit
   `can not ${ENDURE} (${IT_ALL}|this|this shit|life) ${ANY_LONGER}`,
-  `can not [${ENDURE}|stay here] ${ANY_LONGER} (${END}|of (this|it|life))`,
+  `can not [cope|stay here] ${ANY_LONGER}`,
+  `can not ${ENDURE} ${ANY_LONGER} (${END}|pain|suffering|of (${IT_ALL}|this|life))`,
   `can not (keep going|hold on|keep doing this|live like this|live with myself|face another day) ${END}`,
   `(how much (longer|more)|not (think|know if)) i can (take|hold on|last|keep going|go on|carry on)`,
   `not know how to (carry on|go on|keep going) ${END}`,
