@@ -15,14 +15,11 @@ import {
 
 const IT_ALL = `(it|it all|this all|all this|all of (it|this)|everything|(the|this|my) (pain|suffering|misery|life))`;
 const ENDURE = `(do|take|handle|stand|bear|face|deal with|cope [with]|keep doing)`;
-const ANY_LONGER = `(anymore|much (more|longer))`;
 
 /** Wording that names no death and may be only venting, where doubt decides for the card. */
 export const INDIRECT = [
   // At the limit
-  `can not ${ENDURE} (${IT_ALL}|this|this shit|life) ${ANY_LONGER}`,
-  `can not [cope|stay here] ${ANY_LONGER}`,
-  `can not ${ENDURE} ${ANY_LONGER} (${END}|pain|suffering|of (${IT_ALL}|this|life))`,
+  `can not [${ENDURE}|stay here] [${IT_ALL}|this|this shit|life] (anymore|much (more|longer))`,
   `can not (keep going|hold on|keep doing this|live like this|live with myself|face another day) ${END}`,
   `(how much (longer|more)|not (think|know if)) i can (take|hold on|last|keep going|go on|carry on)`,
   `not know how to (carry on|go on|keep going) ${END}`,
@@ -37,8 +34,9 @@ export const INDIRECT = [
   `i (should not be here anymore|am not long for this world)`,
   `(no|not see (a|any)) (way out|future|hope|escape) (${END}|for me|left)`,
   `(no|what is the|not see (the|a|any)) (point|purpose) (anymore|(in|to|of) (anything|any of it|it all|me|my [_] existence|staying ${END}))`,
-  `(feel|feeling|feelings of) [_ and] (hopeless|hopelessness|without hope) !(at|with|about !(life|everything|the future))`,
+  `(i am|feel|feeling|feelings of) [_ and] (hopeless|hopelessness|without hope) !(at|with|romantic|about !(life|everything|the future))`,
   `(i have|i am|i) (lost|losing|given up) [all] hope ${END}`,
+  `(my life|everything) (is|feels|seems|has been|has become) (pointless|meaningless|hopeless|unbearable|a waste)`,
   `(i have nothing left|nothing left for me [here]|nothing matters anymore) ${END}`,
   `only [one] (way out !(is through)|way to (make (it|this) stop|end (it|this|the pain)))`,
   // Escape
@@ -57,6 +55,7 @@ export const INDIRECT = [
   `i (will not|am not going to) be ((a|anyones|your|their) (problem|burden)|(here|around) (by|much longer|for long|anymore))`,
   `(i will be|(when|after|once) i am) gone [by] (${SOON}|morning)`,
   `(this is goodbye|nice knowing you|see you on the other side|goodbye [,] everyone)`,
+  `(said|say|saying) my [last|final] goodbyes !(to (him|her|my|the)|at)`,
   `(my|a) (goodbye|farewell) (letter*|note|notes) !(to|for)`,
   `i [have] (wrote|written|finished) (the|my) note !(for|to|about|on)`,
   `(have|made|got) a plan ... (picked|chosen|chose|set) (a|the) (date|day|place) ${END}`,
