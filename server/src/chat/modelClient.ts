@@ -9,7 +9,7 @@ type Complete = (request: object, signal: AbortSignal) => Promise<unknown>;
 
 /**
  * Posts to the chat-completions endpoint, once. This is undici's pool because the openai client and
- * the fetch beneath it double the processor time of a chat.
+ * the fetch beneath it nearly double the processor time of a chat.
  */
 export function createModelClient({ MODEL_URL, MODEL_API_KEY }: Settings): Complete {
   const url = new URL(`${MODEL_URL.replace(/\/$/, '')}/chat/completions`);
