@@ -6,8 +6,8 @@ import { WithStorageBanner } from './components/domain/StorageBanner';
 import { Themed } from './components/domain/Themed';
 import { WithToast } from './components/domain/Toast';
 import { RestartContext, StoresContext } from './contexts/stores';
+import { useAccessibilitySetting } from './hooks/useAccessibilitySetting';
 import { useOptionalProfile } from './hooks/useProfile';
-import { useReducedMotion } from './hooks/useReducedMotion';
 import { useSelect } from './hooks/useSelect';
 import { useHour } from './hooks/useToday';
 import { GestureRoot } from './navigation/GestureRoot';
@@ -47,7 +47,7 @@ const launchers = new WeakMap<Services, Launcher>();
 export function App({ services }: { services: Services }) {
   const launcher = remembered(launchers, services, () => createLauncher(services));
   const launch = useSelect(launcher);
-  const reducedMotion = useReducedMotion();
+  const reducedMotion = useAccessibilitySetting('reduceMotion');
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   // Without our fonts the app still works, in the device's.
   const showing = (fontsLoaded || fontError !== null) && launch.stage !== 'opening';

@@ -1,4 +1,5 @@
 import { addDays, type Day } from './days';
+import { remembered } from './remembered';
 import { momentShowing } from './time';
 
 const DATE_STYLES = {
@@ -21,14 +22,16 @@ const formatters = new Map<DateStyle, Intl.DateTimeFormat>();
 
 /** A day as the device's locale writes it. */
 export function formatDay(day: Day, style: DateStyle = 'medium'): string {
-  const formatter =
-    formatters.get(style) ??
-    new Intl.DateTimeFormat(undefined, {
-      ...DATE_STYLES[style],
-      timeZone: 'UTC',
-      calendar: 'gregory',
-    });
-  formatters.set(style, formatter);
+  const formatter = remembered(
+    formatters,
+    style,
+    () =>
+      new Intl.DateTimeFormat(undefined, {
+        ...DATE_STYLES[style],
+        timeZone: 'UTC',
+        calendar: 'gregory',
+      }),
+  );
   return formatter.format(new Date(day));
 }
 

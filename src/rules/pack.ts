@@ -1,6 +1,7 @@
 import { PACK_FORMAT, packSchema, type Pack } from '../../contract/content/pack';
 import { Refusal } from './errors';
 import { formatCount } from './format';
+import { parseJson } from './json';
 
 const NOUNS = {
   quotes: 'quote',
@@ -20,15 +21,12 @@ export class UnusablePack extends Refusal {
 }
 
 export function parsePack(text: string): Pack {
-  let given: { format?: unknown } | null = null;
-  try {
-    given = JSON.parse(text);
-    return packSchema.parse(given);
-  } catch {
-    throw Number(given?.format) > PACK_FORMAT
-      ? new Refusal('The new content needs a newer version of Hodie.')
-      : new UnusablePack();
-  }
+  const given = parseJson(text) as { format?: unknown } | null | undefined;
+  const { data: pack } = packSchema.safeParse(given);
+  if (pack) return pack;
+  throw Number(given?.format) > PACK_FORMAT
+    ? new Refusal('The new content needs a newer version of Hodie.')
+    : new UnusablePack();
 }
 
 export const storedPackName = (version: number) => `pack-${version}.json`;

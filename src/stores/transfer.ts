@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 import { Refusal } from '../rules/errors';
 import { idSchema } from '../rules/records/fields';
+import { remembered } from '../rules/remembered';
 import type { Sitting } from '../rules/sitting';
 import { instantSchema, nowInstant } from '../rules/time';
 import { checkSize, type RawFile } from '../rules/transfer/archive';
@@ -155,7 +156,5 @@ const opened = new WeakMap<Core['database'], Transfer>();
 
 /** Made on first use and not with the other stores, which keeps the CSV and ZIP libraries out of start-up. */
 export function transferOf(stores: Needs): Transfer {
-  const transfer = opened.get(stores.database) ?? createTransfer(stores);
-  opened.set(stores.database, transfer);
-  return transfer;
+  return remembered(opened, stores.database, () => createTransfer(stores));
 }

@@ -82,22 +82,20 @@ export function Steps({ open, onFinished }: Props) {
         )
       }
       footer={
-        <>
-          <Row gap="md">
-            {at > 0 && (
-              <Button
-                label="Previous step"
-                icon="arrow-back"
-                iconOnly
-                size="large"
-                onPress={() => moveBy(-1)}
-              />
-            )}
-            <Column fill>
-              {breathing ? <SessionButton session={breath} /> : <Button size="large" {...onward} />}
-            </Column>
-          </Row>
-        </>
+        <Row gap="md">
+          {at > 0 && (
+            <Button
+              label="Previous step"
+              icon="arrow-back"
+              iconOnly
+              size="large"
+              onPress={() => moveBy(-1)}
+            />
+          )}
+          <Column fill>
+            {breathing ? <SessionButton session={breath} /> : <Button size="large" {...onward} />}
+          </Column>
+        </Row>
       }
     >
       {step.kind !== 'intro' && <StepProgress sitting={sitting} />}

@@ -1,4 +1,5 @@
 import { createStore, delMany, get, keys, set } from 'idb-keyval';
+import { remembered } from '../../rules/remembered';
 import type { Folder } from './types';
 
 const MEDIA_TYPES: Record<string, string> = {
@@ -20,10 +21,7 @@ export const folder: Folder = {
 
   async uriOf(name) {
     const blob = await get<Blob>(name, blobs);
-    if (!blob) return null;
-    const uri = uris.get(name) ?? URL.createObjectURL(blob);
-    uris.set(name, uri);
-    return uri;
+    return blob ? remembered(uris, name, () => URL.createObjectURL(blob)) : null;
   },
 
   async keepOnly(names) {
